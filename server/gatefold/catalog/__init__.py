@@ -1,0 +1,1 @@
+"""The release catalog: import, barcode lookup and search."""
