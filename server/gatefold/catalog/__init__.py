@@ -1,1 +1,7 @@
 """The release catalog: import, barcode lookup and search."""
+
+from apiflask import APIFlask
+
+
+def init_catalog(app: APIFlask) -> None:
+    """Register the routes and commands of this package."""

@@ -1,0 +1,57 @@
+"""The Gatefold server."""
+
+from apiflask import APIFlask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from gatefold import health
+from gatefold.auth import init_auth
+from gatefold.catalog import init_catalog
+from gatefold.config import Settings
+from gatefold.database import init_database
+from gatefold.entitlement import init_entitlement
+from gatefold.entitlement.verifier import ReceiptVerifier
+from gatefold.errors import init_errors
+from gatefold.json_provider import OrjsonProvider
+from gatefold.live_updates import init_live_updates
+from gatefold.mail import Mailer, create_smtp_mailer
+from gatefold.openapi import init_openapi
+from gatefold.rate_limits import init_rate_limits
+from gatefold.share import init_share
+from gatefold.support import init_support
+from gatefold.sync import init_sync
+from gatefold.web import init_web
+
+# Routes that accept larger bodies raise `request.max_content_length` themselves.
+DEFAULT_MAX_REQUEST_BYTES = 1024 * 1024
+
+
+def create_app(
+    settings: Settings | None = None,
+    receipt_verifier: ReceiptVerifier | None = None,
+    mailer: Mailer | None = None,
+) -> APIFlask:
+    """Create the app. Each omitted argument is built from the environment."""
+    settings = settings or Settings()
+    app = APIFlask(__name__, title="Gatefold", version="1.0.0", docs_path=None)
+    app.json = OrjsonProvider(app)
+    app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=DEFAULT_MAX_REQUEST_BYTES)
+    app.extensions.update(settings=settings, mailer=mailer or create_smtp_mailer(settings))
+
+    init_database(app)
+    init_errors(app)
+    init_openapi(app)
+    init_rate_limits(app)
+    init_live_updates(app)
+
+    app.register_blueprint(health.blueprint)
+    init_auth(app)
+    init_catalog(app)
+    init_sync(app)
+    init_entitlement(app, receipt_verifier)
+    init_web(app)
+    init_share(app)
+    init_support(app)
+
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app

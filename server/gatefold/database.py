@@ -1,0 +1,51 @@
+"""The SQLAlchemy extension and the base class of all models."""
+
+from datetime import datetime
+from typing import Any, ClassVar
+
+import orjson
+from flask import Flask
+from flask_sqlalchemy_lite import SQLAlchemy
+from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy.orm import DeclarativeBase
+
+from gatefold.config import get_settings
+
+CONNECTION_TIMEOUT_SECONDS = 5
+
+db = SQLAlchemy(session_options={"expire_on_commit": False})
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {str: Text, datetime: DateTime(timezone=True)}
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Select the psycopg driver, so that a plain postgresql:// or postgres:// URL works."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def init_database(app: Flask) -> None:
+    settings = get_settings(app)
+    app.config["SQLALCHEMY_ENGINES"] = {
+        "default": {
+            "url": parse_database_url(settings.database_url),
+            "pool_size": settings.database_pool_size,
+            "pool_timeout": CONNECTION_TIMEOUT_SECONDS,
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "json_serializer": orjson.dumps,
+            "json_deserializer": orjson.loads,
+            "connect_args": {"connect_timeout": CONNECTION_TIMEOUT_SECONDS},
+        }
+    }
+    db.init_app(app)

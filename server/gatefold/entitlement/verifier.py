@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class ReceiptVerifier(Protocol):
+    """Verifies the receipts of the app stores."""

@@ -1,0 +1,44 @@
+"""Socket.IO events that tell devices to fetch changes. Emit them after the commit."""
+
+from typing import Any, Literal
+from uuid import UUID
+
+from flask import Flask, current_app
+from flask_socketio import SocketIO
+
+from gatefold.config import get_settings
+
+ChangeEvent = Literal["albums_changed", "account_changed", "support_changed"]
+
+
+def get_socketio(app: Flask = current_app) -> SocketIO:
+    socketio: SocketIO = app.extensions["socketio"]
+    return socketio
+
+
+def get_account_room(account_id: UUID) -> str:
+    return f"account:{account_id}"
+
+
+def get_device_room(device_token_hash: str) -> str:
+    return f"device:{device_token_hash}"
+
+
+def emit_to_account(account_id: UUID, event: ChangeEvent) -> None:
+    get_socketio().emit(event, to=get_account_room(account_id))
+
+
+def emit_to_device(device_token_hash: str, event: ChangeEvent) -> None:
+    get_socketio().emit(event, to=get_device_room(device_token_hash))
+
+
+def init_live_updates(app: Flask) -> None:
+    settings = get_settings(app)
+    options: dict[str, Any] = {
+        "async_mode": "threading",
+        "transports": ["websocket"],
+        "cors_allowed_origins": settings.socket_allowed_origin,
+        "message_queue": settings.redis_url,
+        "channel": f"{settings.redis_key_prefix}:socketio",
+    }
+    SocketIO(app, **options)

@@ -1,0 +1,5 @@
+from apiflask import APIFlask
+
+
+def init_support(app: APIFlask) -> None:
+    """Register the routes and commands of this package."""

@@ -1,0 +1,5 @@
+from apiflask import APIFlask
+
+
+def init_web(app: APIFlask) -> None:
+    """Register the routes and commands of this package."""

@@ -1,0 +1,30 @@
+"""A test client that sends one device's bearer token."""
+
+from flask.testing import FlaskClient
+
+PASSWORD = "correct horse battery"
+
+
+class ApiClient(FlaskClient):
+    def __init__(self, app, account, token):
+        super().__init__(app, app.response_class)
+        self.account_id = account.id
+        self.email = account.email
+        self.token = token
+        self.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
+
+    def push_albums(self, albums):
+        """Push `albums` and return the result of each."""
+        response = self.post("/sync/push", json={"albums": albums})
+        assert response.status_code == 200, response.text
+        return response.json["results"]
+
+    def pull_page(self, since=None):
+        response = self.get("/sync/pull", query_string={"since": since})
+        assert response.status_code == 200, response.text
+        return response.json
+
+    def pull_albums(self, since=None):
+        """Return the albums of all pages after `since`."""
+        page = self.pull_page(since)
+        return page["albums"] + (self.pull_albums(page["lastPulledAt"]) if page["hasMore"] else [])

@@ -1,0 +1,119 @@
+import secrets
+
+import pytest
+from sqlalchemy import create_engine
+from sqlalchemy.orm import Session
+from werkzeug.security import generate_password_hash
+
+from dev.server.databases import (
+    DatabaseUnreachableError,
+    connect_to_cluster,
+    create_temporary_database,
+    get_database_url,
+)
+from dev.server.mailers import RecordingMailer
+from gatefold import create_app
+from gatefold.auth.models import Account
+from gatefold.auth.service import find_account
+from gatefold.auth.tokens import issue_token
+from gatefold.config import Settings
+from gatefold.database import Base, db, parse_database_url
+from gatefold.sync.models import SyncEpoch
+from tests.api_client import PASSWORD, ApiClient
+
+# One iteration, because the default cost would dominate the run time of the suite.
+PASSWORD_HASH = generate_password_hash(PASSWORD, method="pbkdf2:sha256:1")
+
+
+class IsolatedSettings(Settings):
+    """Settings that ignore the environment of the test run."""
+
+    @classmethod
+    def settings_customise_sources(cls, settings_cls, init_settings, **other_sources):
+        return (init_settings,)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    try:
+        connect_to_cluster(get_database_url()).close()
+    except DatabaseUnreachableError as error:
+        pytest.exit(str(error), returncode=1)
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    engine = create_engine(parse_database_url(database_url))
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def session(engine):
+    """A session outside any request. The tables are emptied after the test."""
+    with Session(engine, expire_on_commit=False) as session:
+        yield session
+    with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            if table is not SyncEpoch.__table__:
+                connection.execute(table.delete())
+
+
+@pytest.fixture
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture
+def create_test_app(database_url, session, mailer, tmp_path):
+    """Return a factory of apps. Its keyword arguments override settings."""
+    apps = []
+
+    def create(receipt_verifier=None, mailer=mailer, **overrides):
+        defaults = {
+            "database_url": database_url,
+            "secret_key": "test-secret-key",
+            "media_directory": tmp_path / "media",
+        }
+        app = create_app(IsolatedSettings(**defaults | overrides), receipt_verifier, mailer)
+        app.testing = True
+        apps.append(app)
+        return app
+
+    yield create
+    for app in apps:
+        with app.app_context():
+            db.engine.dispose()
+
+
+@pytest.fixture
+def app(create_test_app):
+    return create_test_app()
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def create_client(app, session):
+    """Return a factory of signed-in clients. Clients with one `email` share an account."""
+
+    def create(email=None):
+        email = email or f"{secrets.token_hex(6)}@example.com"
+        account = find_account(session, email) or Account(email=email, password_hash=PASSWORD_HASH)
+        session.add(account)
+        session.flush()
+        token = issue_token(session, account)
+        session.commit()
+        return ApiClient(app, account, token)
+
+    return create
+
+
+@pytest.fixture
+def client(create_client):
+    return create_client()
