@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+    Account: undefined;
+    Conflict: { albumId: string };
+};

@@ -1,0 +1,13 @@
+export interface ToastRequest {
+    message: string;
+    tone?: 'success' | 'error';
+    action?: { label: string; onPress: () => void };
+}
+
+export interface ConfirmationRequest {
+    title: string;
+    message: string;
+    confirmLabel: string;
+    cancelLabel?: string;
+    isDestructive?: boolean;
+}
