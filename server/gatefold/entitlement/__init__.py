@@ -2,8 +2,11 @@
 
 from apiflask import APIFlask
 
-from gatefold.entitlement.verifier import ReceiptVerifier
+from gatefold.config import get_settings
+from gatefold.entitlement.routes import blueprint
+from gatefold.entitlement.verifier import ReceiptVerifier, StoreReceiptVerifier
 
 
 def init_entitlement(app: APIFlask, receipt_verifier: ReceiptVerifier | None) -> None:
-    app.extensions["receipt_verifier"] = receipt_verifier
+    app.extensions["receipt_verifier"] = receipt_verifier or StoreReceiptVerifier(get_settings(app))
+    app.register_blueprint(blueprint)

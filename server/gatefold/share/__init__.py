@@ -1,5 +1,9 @@
+"""Share links, and the web pages that show a list to viewers and to its owner."""
+
 from apiflask import APIFlask
+
+from gatefold.share import routes
 
 
 def init_share(app: APIFlask) -> None:
-    """Register the routes and commands of this package."""
+    app.register_blueprint(routes.blueprint)

@@ -1,5 +1,10 @@
+"""Help conversations: the app's API and the agents' inbox."""
+
 from apiflask import APIFlask
+
+from gatefold.support import commands, routes
 
 
 def init_support(app: APIFlask) -> None:
-    """Register the routes and commands of this package."""
+    app.register_blueprint(routes.blueprint)
+    app.cli.add_command(commands.group)

@@ -1,0 +1,48 @@
+"""Support agents and their sign-in tokens."""
+
+import secrets
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+from werkzeug.security import check_password_hash, generate_password_hash
+
+from gatefold.auth.service import normalize_email
+from gatefold.auth.tokens import TOKEN_BYTE_COUNT, hash_token
+from gatefold.support.models import Agent, AgentToken
+
+
+def find_agent(session: Session, email: str) -> Agent | None:
+    return session.scalar(select(Agent).filter_by(email=normalize_email(email)))
+
+
+def save_agent(session: Session, email: str, password: str) -> Agent:
+    """Create the agent, or replace an existing agent's password and revoke its tokens."""
+    agent = find_agent(session, email) or Agent(email=normalize_email(email))
+    agent.password_hash = generate_password_hash(password)
+    session.add(agent)
+    session.flush()
+    session.execute(delete(AgentToken).filter_by(agent_id=agent.id))
+    return agent
+
+
+def authenticate_agent(session: Session, email: str, password: str) -> Agent | None:
+    agent = find_agent(session, email)
+    if agent is None:
+        # Hash anyway, so that the response time does not reveal which emails are agents.
+        generate_password_hash(password)
+        return None
+    return agent if check_password_hash(agent.password_hash, password) else None
+
+
+def issue_agent_token(session: Session, agent: Agent) -> str:
+    token = secrets.token_urlsafe(TOKEN_BYTE_COUNT)
+    session.add(AgentToken(token_hash=hash_token(token), agent_id=agent.id))
+    return token
+
+
+def find_agent_by_token(session: Session, token: str) -> Agent | None:
+    return session.scalar(select(Agent).join(AgentToken).filter_by(token_hash=hash_token(token)))
+
+
+def revoke_agent_token(session: Session, token: str) -> None:
+    session.execute(delete(AgentToken).filter_by(token_hash=hash_token(token)))
