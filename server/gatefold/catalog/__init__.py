@@ -2,6 +2,10 @@
 
 from apiflask import APIFlask
 
+from gatefold.catalog.commands import catalog_commands
+from gatefold.catalog.routes import blueprint
+
 
 def init_catalog(app: APIFlask) -> None:
-    """Register the routes and commands of this package."""
+    app.register_blueprint(blueprint)
+    app.cli.add_command(catalog_commands)

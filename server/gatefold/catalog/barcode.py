@@ -9,7 +9,7 @@ _BARCODE_PATTERN = re.compile(r"[0-9]{8}|[0-9]{12,13}")
 
 def extract_barcode_digits(text: str) -> str | None:
     """Return `text` without spaces and dashes, or None unless 8, 12 or 13 digits remain."""
-    digits = _SEPARATOR_PATTERN.sub("", unicodedata.normalize("NFKC", text))
+    digits = _remove_separators(text)
     return digits if _BARCODE_PATTERN.fullmatch(digits) else None
 
 
@@ -30,10 +30,29 @@ def normalize_barcode(text: str) -> str | None:
     return None
 
 
+def repair_barcode(text: str) -> str | None:
+    """Normalize a barcode as music databases store it, which includes 11 and 14 digits.
+
+    14 digits are a zero-padded GTIN-14. 11 digits are a UPC-A that lost its leading zero, or one
+    whose check digit is encoded in the bars but not printed, as on many US releases of the 1980s.
+    """
+    digits = _remove_separators(text)
+    if re.fullmatch(r"0[0-9]{13}", digits):
+        return normalize_barcode(digits[1:])
+    if re.fullmatch(r"[0-9]{11}", digits):
+        zero_prefixed = None if digits.startswith("0") else normalize_barcode(f"0{digits}")
+        return zero_prefixed or normalize_barcode(digits + compute_check_digit(digits))
+    return normalize_barcode(digits)
+
+
 def compute_check_digit(data_digits: str) -> str:
     """Return the GS1 modulo-10 check digit of `data_digits`."""
     values = [int(digit) for digit in reversed(data_digits)]
     return str(-(3 * sum(values[::2]) + sum(values[1::2])) % 10)
+
+
+def _remove_separators(text: str) -> str:
+    return _SEPARATOR_PATTERN.sub("", unicodedata.normalize("NFKC", text))
 
 
 def _expand_upc_e(digits: str) -> str:

@@ -1,0 +1,1 @@
+"""Album search by artist and title."""

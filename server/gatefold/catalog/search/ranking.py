@@ -1,0 +1,95 @@
+"""Retrieval of the albums that score highest under a list of match rules."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from typing import NamedTuple
+
+from sqlalchemy import ColumnElement, Float, Select, bindparam, case, cast, func, select
+from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy.orm import Session
+
+from gatefold.catalog.models import POPULARITY_TIERS, CatalogAlbum, PopularityTier
+from gatefold.catalog.release import ReleaseFormat
+from gatefold.catalog.search.rules import MatchRule
+
+_PRESSING_COUNT_COLUMNS = {
+    None: CatalogAlbum.release_count,
+    "cd": CatalogAlbum.cd_count,
+    "vinyl": CatalogAlbum.vinyl_count,
+}
+
+
+class AlbumMatch(NamedTuple):
+    album_id: int
+    score: float
+    lexeme_count: int
+    # The number of releases in the requested format.
+    pressing_count: int
+    identifies_album: bool
+
+
+@dataclass(frozen=True)
+class AlbumRanker:
+    session: Session
+    release_format: ReleaseFormat | None
+    limit: int
+
+    def find_matches(
+        self, rules: list[MatchRule], tiers: Sequence[PopularityTier] = POPULARITY_TIERS
+    ) -> list[AlbumMatch]:
+        """Return the best `limit` albums of `tiers`, in a total order that `limit` never changes.
+
+        Tiers are read by descending popularity. A rule is skipped once its best possible score in
+        a tier is below the matches so far, so a common word does not read the large lower tiers.
+        """
+        matches: list[AlbumMatch] = []
+        for tier in tiers:
+            if len(matches) == self.limit:
+                min_bonus = math.floor(matches[-1].score - math.log2(tier.max_release_count))
+                rules = [rule for rule in rules if rule.bonus >= min_bonus]
+            if not rules:
+                break
+            matches += self._query_tier(tier, rules)
+            matches.sort(key=lambda match: (-match.score, match.lexeme_count, match.album_id))
+            del matches[self.limit :]
+        return matches
+
+    def _query_tier(self, tier: PopularityTier, rules: list[MatchRule]) -> list[AlbumMatch]:
+        rows = self.session.execute(
+            _build_statement(tier, len(rules), self.release_format),
+            {
+                **{f"rule_{index}": rule.tsquery for index, rule in enumerate(rules)},
+                **{f"bonus_{index}": rule.bonus for index, rule in enumerate(rules)},
+                "any_rule": " | ".join(rule.tsquery for rule in rules),
+                "limit": self.limit,
+            },
+        )
+        return [
+            AlbumMatch(album_id, score, lexeme_count, pressing_count, rules[index].identifies_album)
+            for album_id, score, lexeme_count, pressing_count, index in rows
+        ]
+
+
+def match_lexemes(tsquery: str | ColumnElement[str]) -> ColumnElement[bool]:
+    return CatalogAlbum.lexemes.bool_op("@@")(cast(tsquery, TSQUERY))
+
+
+@cache
+def _build_statement(
+    tier: PopularityTier, rule_count: int, release_format: ReleaseFormat | None
+) -> Select[int, float, int, int, int]:
+    conditions = [match_lexemes(bindparam(f"rule_{index}")) for index in range(rule_count)]
+    rule_index = case(*[(condition, index) for index, condition in enumerate(conditions)])
+    bonuses = {index: bindparam(f"bonus_{index}", type_=Float) for index in range(rule_count)}
+    bonus = case(bonuses, value=rule_index)
+    score = (bonus + func.ln(CatalogAlbum.release_count, type_=Float) / math.log(2)).label("score")
+    lexeme_count = func.length(CatalogAlbum.lexemes).label("lexeme_count")
+    pressing_count = _PRESSING_COUNT_COLUMNS[release_format]
+    return (
+        select(CatalogAlbum.id, score, lexeme_count, pressing_count, rule_index)
+        .where(tier.condition, match_lexemes(bindparam("any_rule")), pressing_count > 0)
+        .order_by(score.desc(), lexeme_count, CatalogAlbum.id)
+        .limit(bindparam("limit"))
+    )

@@ -1,0 +1,1 @@
+"""Pure mappings from the documents of a data source to releases."""
