@@ -6,23 +6,25 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from gatefold import health
 from gatefold.auth import init_auth
 from gatefold.catalog import init_catalog
-from gatefold.config import Settings
+from gatefold.config import MEGABYTE, Settings
 from gatefold.database import init_database
 from gatefold.entitlement import init_entitlement
 from gatefold.entitlement.verifier import ReceiptVerifier
 from gatefold.errors import init_errors
-from gatefold.json_provider import OrjsonProvider
+from gatefold.json_provider import ApiJsonProvider
 from gatefold.live_updates import init_live_updates
 from gatefold.mail import Mailer, create_smtp_mailer
+from gatefold.media import init_media
 from gatefold.openapi import init_openapi
 from gatefold.rate_limits import init_rate_limits
 from gatefold.share import init_share
 from gatefold.support import init_support
 from gatefold.sync import init_sync
+from gatefold.task_queue import init_task_queue
 from gatefold.web import init_web
 
 # Routes that accept larger bodies raise `request.max_content_length` themselves.
-DEFAULT_MAX_REQUEST_BYTES = 1024 * 1024
+DEFAULT_MAX_REQUEST_BYTES = MEGABYTE
 
 
 def create_app(
@@ -33,7 +35,7 @@ def create_app(
     """Create the app. Each omitted argument is built from the environment."""
     settings = settings or Settings()
     app = APIFlask(__name__, title="Gatefold", version="1.0.0", docs_path=None)
-    app.json = OrjsonProvider(app)
+    app.json = ApiJsonProvider(app)
     app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=DEFAULT_MAX_REQUEST_BYTES)
     app.extensions.update(settings=settings, mailer=mailer or create_smtp_mailer(settings))
 
@@ -42,10 +44,12 @@ def create_app(
     init_openapi(app)
     init_rate_limits(app)
     init_live_updates(app)
+    init_task_queue(app)
 
     app.register_blueprint(health.blueprint)
     init_auth(app)
     init_catalog(app)
+    init_media(app)
     init_sync(app)
     init_entitlement(app, receipt_verifier)
     init_web(app)

@@ -9,6 +9,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 APPLICATION_ID = "app.gatefold.mobile"
+MEGABYTE = 1024 * 1024
 REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
 

@@ -40,12 +40,15 @@ def init_database(app: Flask) -> None:
         "default": {
             "url": parse_database_url(settings.database_url),
             "pool_size": settings.database_pool_size,
-            "pool_timeout": CONNECTION_TIMEOUT_SECONDS,
+            "max_overflow": 0,
             "pool_pre_ping": True,
             "hide_parameters": True,
             "json_serializer": orjson.dumps,
             "json_deserializer": orjson.loads,
-            "connect_args": {"connect_timeout": CONNECTION_TIMEOUT_SECONDS},
+            "connect_args": {
+                "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
+                "options": "-c timezone=UTC",
+            },
         }
     }
     db.init_app(app)

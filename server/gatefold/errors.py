@@ -1,23 +1,27 @@
 """The API's one error shape: {"error": {"code", "message", "fields"?}}."""
 
 from collections.abc import Mapping
+from typing import NotRequired
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify, request
+from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from typing_extensions import TypedDict
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge, TooManyRequests
 
+from gatefold.config import MEGABYTE
 from gatefold.schemas import STORABLE_TEXT_PATTERN, ApiModel
 
-DATABASE_RETRY_SECONDS = 5
+OUTAGE_RETRY_SECONDS = 5
 MAX_REPORTED_FIELDS = 20
 
 
-class ErrorDetail(ApiModel):
+class ErrorDetail(TypedDict):
     code: str
     message: str
-    fields: dict[str, list[str]] | None = None
+    fields: NotRequired[dict[str, list[str]]]
 
 
 class ErrorResponse(ApiModel):
@@ -32,7 +36,14 @@ class ApiError(Exception):
     ) -> None:
         super().__init__(message)
         self.status_code = status_code
-        self.detail = ErrorDetail(code=code, message=message, fields=fields)
+        self.detail = ErrorDetail(code=code, message=message)
+        if fields:
+            self.detail["fields"] = fields
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(401, "unauthorized", "The bearer token is missing, invalid or revoked.")
 
 
 def clarify_validation_message(message: str) -> str:
@@ -51,7 +62,7 @@ def build_validation_error(messages_by_field: Mapping[str, list[str]]) -> ApiErr
 
 
 def handle_api_error(error: ApiError) -> Response:
-    response = jsonify(ErrorResponse(error=error.detail).model_dump(exclude_none=True))
+    response = jsonify(error=error.detail)
     response.status_code = error.status_code
     if error.status_code == 401:
         response.headers["WWW-Authenticate"] = "Bearer"
@@ -67,8 +78,8 @@ def handle_validation_error(error: HTTPError) -> Response:
 def handle_http_exception(error: HTTPException) -> Response:
     code, message = error.name.lower().replace(" ", "_"), error.description or error.name
     if isinstance(error, RequestEntityTooLarge):
-        code = "request_too_large"
-        message = f"The request body exceeds the limit of {request.max_content_length:,} bytes."
+        megabytes = (request.max_content_length or 0) // MEGABYTE
+        code, message = "request_too_large", f"The request exceeds the limit of {megabytes} MB."
     elif isinstance(error, TooManyRequests):
         code, message = "rate_limited", f"Too many requests. The limit is {error.description}."
     response = handle_api_error(ApiError(error.code or 500, code, message))
@@ -76,12 +87,11 @@ def handle_http_exception(error: HTTPException) -> Response:
     return response
 
 
-def handle_database_outage(error: Exception) -> Response:
-    current_app.logger.error("The database is unavailable: %s", error)
-    response = handle_api_error(
-        ApiError(503, "database_unavailable", "The server cannot reach its database.")
-    )
-    response.headers["Retry-After"] = str(DATABASE_RETRY_SECONDS)
+def handle_outage(error: Exception) -> Response:
+    current_app.logger.error("PostgreSQL or Redis is unavailable: %s", error)
+    message = "The server is temporarily unavailable. Try again shortly."
+    response = handle_api_error(ApiError(503, "service_unavailable", message))
+    response.headers["Retry-After"] = str(OUTAGE_RETRY_SECONDS)
     return response
 
 
@@ -89,5 +99,5 @@ def init_errors(app: APIFlask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPError, handle_validation_error)
     app.register_error_handler(HTTPException, handle_http_exception)
-    app.register_error_handler(OperationalError, handle_database_outage)
-    app.register_error_handler(PoolTimeoutError, handle_database_outage)
+    for error_class in (OperationalError, PoolTimeoutError, BrokerError):
+        app.register_error_handler(error_class, handle_outage)

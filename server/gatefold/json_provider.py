@@ -1,19 +1,19 @@
-import json
 from typing import Any
 
 import orjson
-from flask.json.provider import JSONProvider
+from flask.json.provider import DefaultJSONProvider
 
 
-class OrjsonProvider(JSONProvider):
-    """Encodes responses with orjson, which is several times faster on pages of albums."""
-
-    def dumps(self, obj: Any, **kwargs: Any) -> str:
-        return orjson.dumps(obj).decode()
+class ApiJsonProvider(DefaultJSONProvider):
+    sort_keys = False
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        # orjson refuses a whole document for one lone surrogate; a push must reject that row only.
         try:
-            return json.loads(s, **kwargs)
-        except RecursionError as error:
-            raise ValueError("The JSON document is nested too deeply.") from error
+            return orjson.loads(s)
+        except orjson.JSONDecodeError:
+            # orjson refuses the whole body for one lone surrogate, for which a push must reject
+            # one album only. The slower standard parser leaves the decision to validation.
+            try:
+                return super().loads(s, **kwargs)
+            except RecursionError as error:
+                raise ValueError("The JSON document is nested too deeply.") from error

@@ -8,6 +8,8 @@ from flask_socketio import SocketIO
 
 from gatefold.config import get_settings
 
+MAX_SOCKET_MESSAGE_BYTES = 4096
+
 ChangeEvent = Literal["albums_changed", "account_changed", "support_changed"]
 
 
@@ -24,18 +26,27 @@ def get_device_room(device_token_hash: str) -> str:
     return f"device:{device_token_hash}"
 
 
-def emit_to_account(account_id: UUID, event: ChangeEvent) -> None:
-    get_socketio().emit(event, to=get_account_room(account_id))
+def emit_to_account(
+    account_id: UUID, event: ChangeEvent, excluded_socket_ids: list[str] | None = None
+) -> None:
+    get_socketio().emit(event, to=get_account_room(account_id), skip_sid=excluded_socket_ids)
 
 
 def emit_to_device(device_token_hash: str, event: ChangeEvent) -> None:
     get_socketio().emit(event, to=get_device_room(device_token_hash))
 
 
+def disconnect_sockets(socket_ids: list[str]) -> None:
+    """Disconnect sockets, in whichever process holds them."""
+    for socket_id in socket_ids:
+        get_socketio().server.disconnect(socket_id)  # type: ignore[attr-defined]
+
+
 def init_live_updates(app: Flask) -> None:
     settings = get_settings(app)
     options: dict[str, Any] = {
         "async_mode": "threading",
+        "max_http_buffer_size": MAX_SOCKET_MESSAGE_BYTES,
         "transports": ["websocket"],
         "cors_allowed_origins": settings.socket_allowed_origin,
         "message_queue": settings.redis_url,

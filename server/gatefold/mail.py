@@ -9,6 +9,7 @@ from typing import Protocol
 from flask import current_app
 
 from gatefold.config import Settings
+from gatefold.errors import ApiError
 
 SMTP_TIMEOUT_SECONDS = 8
 
@@ -49,7 +50,9 @@ def create_smtp_mailer(settings: Settings) -> Mailer | None:
     return SmtpMailer(settings.smtp_host, settings) if settings.smtp_host else None
 
 
-def get_mailer() -> Mailer | None:
-    """Return the app's mailer, or None if SMTP_HOST is not set."""
+def require_mailer() -> Mailer:
     mailer: Mailer | None = current_app.extensions["mailer"]
+    if mailer is None:
+        message = "This server cannot send mail, because SMTP_HOST is not set."
+        raise ApiError(503, "mail_not_configured", message)
     return mailer

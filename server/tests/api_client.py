@@ -1,5 +1,7 @@
 """A test client that sends one device's bearer token."""
 
+from io import BytesIO
+
 from flask.testing import FlaskClient
 
 PASSWORD = "correct horse battery"
@@ -28,3 +30,12 @@ class ApiClient(FlaskClient):
         """Return the albums of all pages after `since`."""
         page = self.pull_page(since)
         return page["albums"] + (self.pull_albums(page["lastPulledAt"]) if page["hasMore"] else [])
+
+    def post_cover(self, content, **fields):
+        return self.post("/media", data={"file": (BytesIO(content), "cover.jpg"), **fields})
+
+    def upload_cover(self, content):
+        """Upload an image and return its key."""
+        response = self.post_cover(content)
+        assert response.status_code == 200, response.text
+        return response.json["key"]

@@ -9,7 +9,7 @@ from flask_login import LoginManager, UserMixin, current_user, login_required
 from gatefold.auth.models import AccessToken, Account
 from gatefold.auth.tokens import find_access_token
 from gatefold.database import db
-from gatefold.errors import ApiError
+from gatefold.errors import UnauthorizedError
 
 View = TypeVar("View", bound=Callable[..., Any])
 
@@ -23,11 +23,6 @@ class TokenUser(UserMixin):  # type: ignore[misc]
     def __init__(self, access_token: AccessToken) -> None:
         self.id = access_token.account_id
         self.access_token = access_token
-
-
-class UnauthorizedError(ApiError):
-    def __init__(self) -> None:
-        super().__init__(401, "unauthorized", "The bearer token is missing, invalid or revoked.")
 
 
 def load_user_from_request(incoming_request: Request) -> TokenUser | None:

@@ -34,6 +34,17 @@ class AccessToken(Base):
     account: Mapped[Account] = relationship(lazy="joined", innerjoin=True)
 
 
+class SocketConnection(Base):
+    """An open socket of a token, recorded so that any process can disconnect it."""
+
+    __tablename__ = "socket_connections"
+
+    socket_id: Mapped[str] = mapped_column(primary_key=True)
+    token_id: Mapped[int] = mapped_column(
+        BigInteger, ForeignKey(AccessToken.id, ondelete="CASCADE"), index=True
+    )
+
+
 class PasswordResetCode(Base):
     """The latest code that was mailed to an account."""
 

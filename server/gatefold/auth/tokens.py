@@ -3,10 +3,10 @@
 import hashlib
 import secrets
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import Session
 
-from gatefold.auth.models import AccessToken, Account
+from gatefold.auth.models import AccessToken, Account, SocketConnection
 
 TOKEN_BYTE_COUNT = 32
 # The form of bearer tokens, and of the device tokens that the app generates.
@@ -25,3 +25,17 @@ def issue_token(session: Session, account: Account) -> str:
 
 def find_access_token(session: Session, token: str) -> AccessToken | None:
     return session.scalar(select(AccessToken).where(AccessToken.token_hash == hash_token(token)))
+
+
+def find_socket_ids(session: Session, *token_conditions: ColumnElement[bool]) -> list[str]:
+    statement = select(SocketConnection.socket_id).join(AccessToken).where(*token_conditions)
+    return list(session.scalars(statement))
+
+
+def revoke_tokens(session: Session, *token_conditions: ColumnElement[bool]) -> list[str]:
+    """Delete the matching tokens. Return their socket ids, to disconnect after the commit."""
+    # The lock keeps a connecting socket from being recorded after the ids are read.
+    session.execute(select(AccessToken.id).where(*token_conditions).with_for_update())
+    socket_ids = find_socket_ids(session, *token_conditions)
+    session.execute(delete(AccessToken).where(*token_conditions))
+    return socket_ids

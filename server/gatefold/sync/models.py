@@ -77,6 +77,8 @@ class Album(Base):
     # The first cursor of this version. Unlike server_updated_at, a redelivery keeps it.
     version_stored_at: Mapped[datetime]
     writer_token_id: Mapped[int | None] = mapped_column(BigInteger)
+    # The approximate size in JSON, which bounds the size of a pulled page.
+    byte_count: Mapped[int]
     # When the server stored the deletion; null again once the content is purged.
     deleted_at: Mapped[datetime | None]
 

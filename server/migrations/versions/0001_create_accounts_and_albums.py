@@ -91,6 +91,7 @@ def upgrade() -> None:
         sa.Column("server_updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version_stored_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("writer_token_id", sa.BigInteger(), nullable=True),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("artist_sort_key", sa.Text(collation="C"), nullable=False),
         sa.Column("title_sort_key", sa.Text(collation="C"), nullable=False),
@@ -149,10 +150,36 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("token_id", name=op.f("pk_pulled_ranges")),
     )
+    op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("token_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["token_id"],
+            ["access_tokens.id"],
+            name=op.f("fk_socket_connections_token_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(op.f("ix_socket_connections_token_id"), "socket_connections", ["token_id"])
+    op.create_table(
+        "covers",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("last_referenced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["accounts.id"], name=op.f("fk_covers_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("owner_id", "key", name=op.f("pk_covers")),
+    )
     op.execute("INSERT INTO sync_epoch VALUES (gen_random_uuid())")
 
 
 def downgrade() -> None:
+    op.drop_table("covers")
+    op.drop_table("socket_connections")
     op.drop_table("pulled_ranges")
     op.drop_table("password_reset_codes")
     op.drop_table("albums")

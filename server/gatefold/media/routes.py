@@ -1,0 +1,44 @@
+from apiflask import APIBlueprint, FileSchema
+from flask import Response, request
+from werkzeug.exceptions import RequestEntityTooLarge
+
+from gatefold.auth.login import BEARER_SECURITY, get_current_account, require_bearer_token
+from gatefold.config import MEGABYTE
+from gatefold.database import db
+from gatefold.media.responses import send_cover
+from gatefold.media.schemas import CoverResponse, CoverUpload
+from gatefold.media.service import store_cover
+
+MAX_COVER_BYTES = 10 * MEGABYTE
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+
+blueprint = APIBlueprint("media", __name__)
+
+
+@blueprint.before_request
+def set_body_limit() -> None:
+    request.max_content_length = MAX_COVER_BYTES + MULTIPART_OVERHEAD_BYTES
+
+
+@blueprint.post("/media")
+@require_bearer_token
+@blueprint.input(CoverUpload, location="files")
+@blueprint.output(CoverResponse)
+@blueprint.doc(security=BEARER_SECURITY)
+def upload_cover(files_data: CoverUpload) -> CoverResponse:
+    """Store a JPEG, PNG or WebP cover of at most 10 MB and 25 megapixels."""
+    content = files_data.file.read()
+    if len(content) > MAX_COVER_BYTES:
+        raise RequestEntityTooLarge
+    key = store_cover(db.session, get_current_account().id, content, files_data.key)
+    db.session.commit()
+    return CoverResponse(key=key)
+
+
+@blueprint.get("/media/<key>")
+@require_bearer_token
+@blueprint.output(FileSchema(), content_type="image/jpeg")
+@blueprint.doc(security=BEARER_SECURITY)
+def download_cover(key: str) -> Response:
+    """Return one of the account's covers."""
+    return send_cover(get_current_account().id, key)

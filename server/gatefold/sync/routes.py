@@ -1,0 +1,68 @@
+import orjson
+from apiflask import APIBlueprint
+from flask import Response, request
+
+from gatefold.auth.login import BEARER_SECURITY, get_current_token, require_bearer_token
+from gatefold.auth.models import AccessToken
+from gatefold.auth.tokens import find_socket_ids
+from gatefold.clock import UNIX_EPOCH, format_timestamp
+from gatefold.config import MEGABYTE
+from gatefold.database import db
+from gatefold.live_updates import emit_to_account
+from gatefold.sync.epoch import get_sync_epoch
+from gatefold.sync.pull import count_rows_after, pull_page
+from gatefold.sync.push import push_albums
+from gatefold.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
+from gatefold.sync.token_history import record_pulled_page
+
+MAX_PUSH_BYTES = 10 * MEGABYTE
+
+blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
+
+
+@blueprint.before_request
+def set_body_limit() -> None:
+    request.max_content_length = MAX_PUSH_BYTES
+
+
+@blueprint.post("/push")
+@require_bearer_token
+@blueprint.input(PushRequest)
+@blueprint.output(PushResponse)
+@blueprint.doc(security=BEARER_SECURITY)
+def push_changes(json_data: PushRequest) -> PushResponse:
+    """Store changed albums in one transaction. An invalid album is rejected alone."""
+    token = get_current_token()
+    outcome = push_albums(db.session, token.account_id, json_data.albums, token.id)
+    sync_epoch = get_sync_epoch(db.session)
+    own_socket_ids = find_socket_ids(db.session, AccessToken.id == token.id)
+    db.session.commit()
+    if outcome.written_row_count:
+        emit_to_account(token.account_id, "albums_changed", own_socket_ids)
+    return PushResponse(results=outcome.results, sync_epoch=sync_epoch)
+
+
+@blueprint.get("/pull")
+@require_bearer_token
+@blueprint.input(PullQuery, location="query")
+@blueprint.output(PullResponse)
+@blueprint.doc(security=BEARER_SECURITY)
+def pull_changes(query_data: PullQuery) -> Response:
+    """Return one page of the rows that the server stored after `since`, oldest first."""
+    token = get_current_token()
+    since = query_data.since or UNIX_EPOCH
+    page = pull_page(db.session, token.account_id, since, query_data.limit)
+    remaining_count = None
+    if query_data.since is None:
+        remaining_count = count_rows_after(db.session, token.account_id, page.cursor)
+    body = {
+        "albums": [orjson.Fragment(document) for document in page.documents],
+        "lastPulledAt": format_timestamp(page.cursor),
+        "hasMore": page.has_more,
+        "remainingCount": remaining_count,
+        "syncEpoch": get_sync_epoch(db.session),
+    }
+    if page.cursor > since:
+        record_pulled_page(db.session, token.id, since, page.cursor, page.has_more)
+        db.session.commit()
+    return Response(orjson.dumps(body), mimetype="application/json")
