@@ -1,0 +1,31 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+
+import type { AlbumFormat } from '../types/album';
+
+const DISC_IMAGES: Record<AlbumFormat, { small: number; large: number }> = {
+    cd: {
+        small: require('../../assets/discs/cd-small.png'),
+        large: require('../../assets/discs/cd-large.png'),
+    },
+    vinyl: {
+        small: require('../../assets/discs/vinyl-small.png'),
+        large: require('../../assets/discs/vinyl-large.png'),
+    },
+};
+
+const MAX_SMALL_SIZE = 64;
+
+interface DiscProps {
+    format: AlbumFormat;
+    size: number;
+}
+
+export const Disc = ({ format, size }: DiscProps): ReactElement => (
+    <Image
+        accessibilityLabel=""
+        source={DISC_IMAGES[format][size <= MAX_SMALL_SIZE ? 'small' : 'large']}
+        cachePolicy="memory"
+        style={{ width: size, height: size }}
+    />
+);
