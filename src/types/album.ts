@@ -105,3 +105,7 @@ export interface CoverSource {
 }
 
 export type AlbumCounts = Record<AlbumList, number>;
+
+export interface DeletedAlbum extends Pick<Album, 'id' | 'list' | 'format'>, CoverSource {
+    deletedAt: string;
+}

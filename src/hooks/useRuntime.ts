@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+import type { Runtime } from '../store/runtime/runtime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export const useRuntime = (): Runtime => {
+    const runtime = useContext(RuntimeContext);
+    if (!runtime) {
+        throw new Error('useRuntime requires a RuntimeContext provider');
+    }
+    return runtime;
+};

@@ -1,0 +1,38 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { ALBUM_FORMATS, ALBUM_LISTS } from '../../../types/album';
+
+/**
+ * One narrow row per live album, derived from `albums` in the same transaction. Lists, counts and
+ * statistics scan this table, which omits the large `tracks` column.
+ */
+export const albumListings = sqliteTable(
+    'album_listings',
+    {
+        id: text('id').primaryKey(),
+        list: text('list', { enum: ALBUM_LISTS }).notNull(),
+        format: text('format', { enum: ALBUM_FORMATS }).notNull(),
+        artist: text('artist').notNull(),
+        artistKey: text('artist_key').notNull(),
+        titleKey: text('title_key').notNull(),
+        releaseYear: integer('release_year'),
+        addedAt: text('added_at').notNull(),
+        /** Normalized to 13 digits. */
+        barcode: text('barcode'),
+        genre: text('genre'),
+        genreKey: text('genre_key'),
+        label: text('label'),
+        labelKey: text('label_key'),
+        purchasePrice: text('purchase_price'),
+        currency: text('currency').notNull(),
+        totalSeconds: integer('total_seconds').notNull(),
+        searchText: text('search_text').notNull(),
+    },
+    (table) => [
+        index('album_listings_artist').on(table.list, table.artistKey),
+        index('album_listings_title').on(table.list, table.titleKey),
+        index('album_listings_year').on(table.list, table.releaseYear),
+        index('album_listings_added_at').on(table.list, table.addedAt),
+        index('album_listings_barcode').on(table.barcode),
+    ],
+);

@@ -1,0 +1,5 @@
+import type { Billing } from '../../types/billing';
+
+export const createStoreBilling = (): Billing => ({
+    getPrice: () => Promise.reject(new Error('PLACEHOLDER')),
+});

@@ -1,0 +1,45 @@
+import type { Album, AlbumChanges, AlbumDraft, Track, TrackDraft } from '../types/album';
+
+const MAX_REVISION_COUNT = 20;
+
+export interface RevisionContext {
+    currentTime: number;
+    ownerId: string | null;
+    createId(): string;
+}
+
+const identifyTracks = (tracks: TrackDraft[], albumId: string, { createId }: RevisionContext): Track[] =>
+    tracks.map((track) => ({ ...track, id: track.id ?? createId(), albumId }));
+
+/** True for an album that shows in a list and counts toward the album limit. */
+export const isLiveAlbum = (album: Album): boolean => !album.deleted && album.originalAlbumId === null;
+
+export const createAlbum = (draft: AlbumDraft, context: RevisionContext): Album => {
+    const id = context.createId();
+    const timestamp = new Date(context.currentTime).toISOString();
+    return {
+        ...draft,
+        id,
+        ownerId: context.ownerId,
+        tracks: identifyTracks(draft.tracks, id, context),
+        addedAt: draft.addedAt ?? timestamp,
+        updatedAt: timestamp,
+        deleted: false,
+        revisionIds: [context.createId()],
+        originalAlbumId: null,
+        syncState: 'pending',
+        syncError: null,
+        syncedRevisionId: null,
+    };
+};
+
+/** Returns the next version of `album`. Its `updatedAt` increases even if the clock went back. */
+export const reviseAlbum = (album: Album, changes: AlbumChanges, context: RevisionContext): Album => ({
+    ...album,
+    ...changes,
+    tracks: changes.tracks ? identifyTracks(changes.tracks, album.id, context) : album.tracks,
+    updatedAt: new Date(Math.max(context.currentTime, Date.parse(album.updatedAt) + 1)).toISOString(),
+    revisionIds: [context.createId(), ...album.revisionIds].slice(0, MAX_REVISION_COUNT),
+    syncState: 'pending',
+    syncError: null,
+});
