@@ -4,4 +4,7 @@ import { writeFileSync } from 'node:fs';
 
 const migrations = readMigrationFiles({ migrationsFolder: 'src/services/database/migrations' });
 const statements = migrations.map(({ sql }) => sql.map((statement) => statement.trim()));
-writeFileSync('src/services/database/migrations.generated.json', `${JSON.stringify(statements, null, 4)}\n`);
+writeFileSync(
+    'src/services/database/migrations.generated.json',
+    `${JSON.stringify(statements, null, 4)}\n`,
+);

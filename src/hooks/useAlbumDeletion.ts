@@ -50,7 +50,10 @@ export const useAlbumDeletion = (): AlbumDeletion => {
             return false;
         }
         haptics.play('impact');
-        showToast({ message: `${albumCount} deleted`, action: { label: 'Undo', onPress: () => restoreAlbums(albumIds) } });
+        showToast({
+            message: `${albumCount} deleted`,
+            action: { label: 'Undo', onPress: () => restoreAlbums(albumIds) },
+        });
         return true;
     };
 

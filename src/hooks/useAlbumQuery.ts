@@ -6,7 +6,10 @@ import type { Runtime } from '../store/runtime/runtime';
 import type { Album, AlbumCounts } from '../types/album';
 import { useRuntime } from './useRuntime';
 
-type AlbumQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime'>;
+type AlbumQueryOptions<Data> = Pick<
+    UseQueryOptions<Data>,
+    'enabled' | 'placeholderData' | 'gcTime'
+>;
 
 /** Reads from the database, and reads again after each album write while the screen is focused. */
 export const useAlbumQuery = <Data>(

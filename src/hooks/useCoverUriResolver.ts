@@ -10,7 +10,13 @@ export const useCoverUriResolver = (): CoverUriResolver => {
     const { covers } = useRuntime();
     const [resolver, setResolver] = useState({ getCoverUri: covers.getCoverUri });
 
-    useEffect(() => covers.subscribe(() => setResolver({ getCoverUri: (album) => covers.getCoverUri(album) })), [covers]);
+    useEffect(
+        () =>
+            covers.subscribe(() =>
+                setResolver({ getCoverUri: (album) => covers.getCoverUri(album) }),
+            ),
+        [covers],
+    );
 
     return resolver.getCoverUri;
 };

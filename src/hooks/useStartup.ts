@@ -25,7 +25,11 @@ export const useStartup = (services: Services): Startup => {
             })
             .catch((error: unknown) => {
                 if (!isCancelled) {
-                    setStartup({ status: 'failed', error, retry: () => setAttemptCount(attemptCount + 1) });
+                    setStartup({
+                        status: 'failed',
+                        error,
+                        retry: () => setAttemptCount(attemptCount + 1),
+                    });
                 }
             });
         return () => {

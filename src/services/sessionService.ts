@@ -12,7 +12,10 @@ export interface SessionService {
     deleteToken(): Promise<void>;
 }
 
-export const createSessionService = (database: Database, secretStorage: KeyValueStorage): SessionService => ({
+export const createSessionService = (
+    database: Database,
+    secretStorage: KeyValueStorage,
+): SessionService => ({
     async loadSession() {
         const account = await storedAccount.read(database.executor);
         // The iOS keychain outlives an uninstall, so a token counts only with a stored account.

@@ -12,19 +12,26 @@ export type ConnectivityStore = StoreApi<ConnectivityState>;
 
 type SystemFlags = Pick<Services, 'online' | 'foreground'>;
 
-export const loadConnectivityStore = async ({ online, foreground }: SystemFlags): Promise<ConnectivityStore> => {
+export const loadConnectivityStore = async ({
+    online,
+    foreground,
+}: SystemFlags): Promise<ConnectivityStore> => {
     const [isOnline, isForeground] = await Promise.all([online.getValue(), foreground.getValue()]);
     return createStore(() => ({ isOnline, isForeground }));
 };
 
-export const trackConnectivity = (store: ConnectivityStore, { online, foreground }: SystemFlags): Unsubscribe =>
+export const trackConnectivity = (
+    store: ConnectivityStore,
+    { online, foreground }: SystemFlags,
+): Unsubscribe =>
     combineUnsubscribes([
         online.subscribe((isOnline) => store.setState({ isOnline })),
         foreground.subscribe((isForeground) => store.setState({ isForeground })),
     ]);
 
 /** True when background work may use the network. */
-export const canUseNetwork = ({ isOnline, isForeground }: ConnectivityState): boolean => isOnline && isForeground;
+export const canUseNetwork = ({ isOnline, isForeground }: ConnectivityState): boolean =>
+    isOnline && isForeground;
 
 /** Calls `listener` when the app reconnects, or returns to the foreground while online. */
 export const subscribeToResume = (store: ConnectivityStore, listener: () => void): Unsubscribe =>

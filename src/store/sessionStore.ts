@@ -10,7 +10,9 @@ export interface SessionState extends Session {
     expireToken(token: string): Promise<void>;
 }
 
-export const loadSessionStore = async (sessionService: SessionService): Promise<StoreApi<SessionState>> => {
+export const loadSessionStore = async (
+    sessionService: SessionService,
+): Promise<StoreApi<SessionState>> => {
     const session = await sessionService.loadSession();
 
     return createStore<SessionState>((set, get) => ({

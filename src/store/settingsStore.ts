@@ -7,13 +7,25 @@ import type { ListPreferences, Settings } from '../types/settings';
 /** Increase this, and add a `migrate` option, when a stored setting changes shape. */
 const SETTINGS_VERSION = 1;
 
-const DEFAULT_LIST_PREFERENCES: ListPreferences = { layout: 'list', sortKey: 'artist', sortDirection: 'ascending' };
+const DEFAULT_LIST_PREFERENCES: ListPreferences = {
+    layout: 'list',
+    sortKey: 'artist',
+    sortDirection: 'ascending',
+};
 
 const DEFAULT_SETTINGS: Settings = {
     defaultFormat: 'cd',
     defaultList: 'collection',
     appearance: 'system',
-    visibleFields: { rating: true, notes: true, price: true, purchaseDate: true, store: true, grades: true, location: true },
+    visibleFields: {
+        rating: true,
+        notes: true,
+        price: true,
+        purchaseDate: true,
+        store: true,
+        grades: true,
+        location: true,
+    },
     listPreferences: { collection: DEFAULT_LIST_PREFERENCES, wishlist: DEFAULT_LIST_PREFERENCES },
     scanMode: 'single',
 };
@@ -22,7 +34,9 @@ export interface SettingsState extends Settings {
     updateSettings(changes: Partial<Settings>): void;
 }
 
-export const loadSettingsStore = async (storage: KeyValueStorage): Promise<StoreApi<SettingsState>> => {
+export const loadSettingsStore = async (
+    storage: KeyValueStorage,
+): Promise<StoreApi<SettingsState>> => {
     const store = createStore<SettingsState>()(
         persist((set) => ({ ...DEFAULT_SETTINGS, updateSettings: (changes) => set(changes) }), {
             name: 'settings',

@@ -48,7 +48,8 @@ export interface DocumentService {
 
 export type PhotoSource = 'camera' | 'library';
 
-export type PhotoResult = { status: 'picked'; jpegBytes: Bytes } | { status: 'cancelled' | 'denied' };
+export type PhotoResult =
+    { status: 'picked'; jpegBytes: Bytes } | { status: 'cancelled' | 'denied' };
 
 export interface PhotoService {
     pickPhoto(source: PhotoSource): Promise<PhotoResult>;
@@ -74,7 +75,8 @@ export interface LookupService {
     findReleases(query: LookupQuery, signal?: AbortSignal): Promise<LookupPage>;
 }
 
-export type LiveEvent = 'connect' | 'disconnect' | 'albums_changed' | 'account_changed' | 'support_changed';
+export type LiveEvent =
+    'connect' | 'disconnect' | 'albums_changed' | 'account_changed' | 'support_changed';
 export type LiveCredentials = { token: string } | { deviceToken: string };
 
 export interface LiveUpdateService {

@@ -8,11 +8,15 @@ export interface RevisionContext {
     createId(): string;
 }
 
-const identifyTracks = (tracks: TrackDraft[], albumId: string, { createId }: RevisionContext): Track[] =>
-    tracks.map((track) => ({ ...track, id: track.id ?? createId(), albumId }));
+const identifyTracks = (
+    tracks: TrackDraft[],
+    albumId: string,
+    { createId }: RevisionContext,
+): Track[] => tracks.map((track) => ({ ...track, id: track.id ?? createId(), albumId }));
 
 /** True for an album that shows in a list and counts toward the album limit. */
-export const isLiveAlbum = (album: Album): boolean => !album.deleted && album.originalAlbumId === null;
+export const isLiveAlbum = (album: Album): boolean =>
+    !album.deleted && album.originalAlbumId === null;
 
 export const createAlbum = (draft: AlbumDraft, context: RevisionContext): Album => {
     const id = context.createId();
@@ -34,11 +38,17 @@ export const createAlbum = (draft: AlbumDraft, context: RevisionContext): Album 
 };
 
 /** Returns the next version of `album`. Its `updatedAt` increases even if the clock went back. */
-export const reviseAlbum = (album: Album, changes: AlbumChanges, context: RevisionContext): Album => ({
+export const reviseAlbum = (
+    album: Album,
+    changes: AlbumChanges,
+    context: RevisionContext,
+): Album => ({
     ...album,
     ...changes,
     tracks: changes.tracks ? identifyTracks(changes.tracks, album.id, context) : album.tracks,
-    updatedAt: new Date(Math.max(context.currentTime, Date.parse(album.updatedAt) + 1)).toISOString(),
+    updatedAt: new Date(
+        Math.max(context.currentTime, Date.parse(album.updatedAt) + 1),
+    ).toISOString(),
     revisionIds: [context.createId(), ...album.revisionIds].slice(0, MAX_REVISION_COUNT),
     syncState: 'pending',
     syncError: null,

@@ -35,7 +35,9 @@ export const getRootCause = (error: unknown): unknown =>
 /** Returns a sentence for the user that explains `error`. */
 export const getErrorMessage = (error: unknown): string => {
     if (error instanceof ApiError) {
-        return error.refusal ? error.message : "Couldn't reach Gatefold. Check your connection and try again.";
+        return error.refusal
+            ? error.message
+            : "Couldn't reach Gatefold. Check your connection and try again.";
     }
     return DISK_FULL_PATTERN.test(String(getRootCause(error)))
         ? 'Your phone is out of storage space. Free some up and try again.'

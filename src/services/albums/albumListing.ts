@@ -6,8 +6,13 @@ import type { albumListings } from '../database/schema/albumListings';
 
 const buildSearchText = (album: Album): string => {
     const values = [
-        album.label, album.catalogNumber, album.catalogNumber && getCompactKey(album.catalogNumber),
-        album.barcode, album.storageLocation, album.notes, ...album.tracks.map((track) => track.title),
+        album.label,
+        album.catalogNumber,
+        album.catalogNumber && getCompactKey(album.catalogNumber),
+        album.barcode,
+        album.storageLocation,
+        album.notes,
+        ...album.tracks.map((track) => track.title),
     ];
     return [album.artist, album.title, values.join(' ')].map(normalizeText).join(' ');
 };

@@ -19,7 +19,11 @@ export const readAlbums = (executor: SqlExecutor, albumIds: string[]): Promise<A
     executor.select().from(albums).where(isAnyOf(albums.id, albumIds));
 
 /** Stores `rows` as they are and keeps `album_listings` in step. */
-export const writeAlbums = async (transaction: SqlExecutor, rows: Album[], onProgress?: ProgressListener): Promise<void> => {
+export const writeAlbums = async (
+    transaction: SqlExecutor,
+    rows: Album[],
+    onProgress?: ProgressListener,
+): Promise<void> => {
     let writtenCount = 0;
     for (const chunk of splitIntoChunks(rows, WRITE_CHUNK_SIZE)) {
         const listings = chunk.filter(isLiveAlbum).map(buildAlbumListing);
@@ -37,7 +41,10 @@ export const writeAlbums = async (transaction: SqlExecutor, rows: Album[], onPro
 };
 
 export const countLiveAlbums = async (executor: SqlExecutor): Promise<AlbumCounts> => {
-    const rows = await executor.select({ list: albumListings.list, albumCount: count() }).from(albumListings).groupBy(albumListings.list);
+    const rows = await executor
+        .select({ list: albumListings.list, albumCount: count() })
+        .from(albumListings)
+        .groupBy(albumListings.list);
     const counts = { collection: 0, wishlist: 0 };
     for (const { list, albumCount } of rows) {
         counts[list] = albumCount;

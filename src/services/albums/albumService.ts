@@ -31,10 +31,17 @@ interface AlbumServiceOptions extends Pick<Services, 'getCurrentTime' | 'createI
     getOwnerId(): string | null;
 }
 
-export const createAlbumService = ({ database, getCurrentTime, createId, isUnlocked, getOwnerId }: AlbumServiceOptions): AlbumService => {
+export const createAlbumService = ({
+    database,
+    getCurrentTime,
+    createId,
+    isUnlocked,
+    getOwnerId,
+}: AlbumServiceOptions): AlbumService => {
     const listeners = new Set<(event: AlbumChangeEvent) => void>();
 
-    const emitChange = (event: AlbumChangeEvent): void => listeners.forEach((listener) => listener(event));
+    const emitChange = (event: AlbumChangeEvent): void =>
+        listeners.forEach((listener) => listener(event));
 
     const countAvailableSlots = async (executor: SqlExecutor): Promise<number> =>
         isUnlocked() ? Infinity : countFreeSlots(executor);

@@ -33,8 +33,16 @@ interface AlbumWriterOptions {
     onWrite(albums: Album[]): void;
 }
 
-export const createAlbumWriter = ({ transaction, context, countAvailableSlots, onWrite }: AlbumWriterOptions): AlbumWriter => {
-    const storeAlbums = async (albums: Album[], onProgress?: ProgressListener): Promise<Album[]> => {
+export const createAlbumWriter = ({
+    transaction,
+    context,
+    countAvailableSlots,
+    onWrite,
+}: AlbumWriterOptions): AlbumWriter => {
+    const storeAlbums = async (
+        albums: Album[],
+        onProgress?: ProgressListener,
+    ): Promise<Album[]> => {
         await writeAlbums(transaction, albums, onProgress);
         onWrite(albums);
         return albums;
@@ -44,7 +52,11 @@ export const createAlbumWriter = ({ transaction, context, countAvailableSlots, o
     const insertWithinLimit: AlbumWriter['insertWithinLimit'] = async (albums, onProgress) =>
         storeAlbums(albums.slice(0, await countAvailableSlots(transaction)), onProgress);
 
-    const reviseStoredAlbums = async (albumIds: string[], selectChanges: ChangeSelector, revisionContext = context): Promise<Album[]> =>
+    const reviseStoredAlbums = async (
+        albumIds: string[],
+        selectChanges: ChangeSelector,
+        revisionContext = context,
+    ): Promise<Album[]> =>
         (await readAlbums(transaction, albumIds)).flatMap((album) => {
             const changes = selectChanges(album);
             return changes ? [reviseAlbum(album, changes, revisionContext)] : [];
@@ -52,27 +64,41 @@ export const createAlbumWriter = ({ transaction, context, countAvailableSlots, o
 
     const reviseDeletedFlag = async (albumIds: string[], deleted: boolean): Promise<Album[]> => {
         // A purged album has no title and cannot be restored.
-        const albums = await reviseStoredAlbums(albumIds, (album) => (album.deleted !== deleted && album.title ? {} : null));
+        const albums = await reviseStoredAlbums(albumIds, (album) =>
+            album.deleted !== deleted && album.title ? {} : null,
+        );
         return albums.map((album) => ({ ...album, deleted }));
     };
 
     return {
         transaction,
         insertWithinLimit,
-        addAlbums: (drafts, onProgress) => insertWithinLimit(drafts.map((draft) => createAlbum(draft, context)), onProgress),
+        addAlbums: (drafts, onProgress) =>
+            insertWithinLimit(
+                drafts.map((draft) => createAlbum(draft, context)),
+                onProgress,
+            ),
         async editAlbum(openedAlbum, changes) {
             const [storedAlbum = openedAlbum] = await readAlbums(transaction, [openedAlbum.id]);
             // The revision history is the opened version's. If sync replaced that version while
             // the form was open, the server then keeps the replacement as a conflict copy.
             const { ownerId, updatedAt, syncedRevisionId } = storedAlbum;
-            const album = reviseAlbum({ ...openedAlbum, ownerId, updatedAt, syncedRevisionId }, changes, context);
+            const album = reviseAlbum(
+                { ...openedAlbum, ownerId, updatedAt, syncedRevisionId },
+                changes,
+                context,
+            );
             await storeAlbums([album]);
             return album;
         },
-        updateAlbums: async (albumIds, selectChanges) => storeAlbums(await reviseStoredAlbums(albumIds, selectChanges)),
+        updateAlbums: async (albumIds, selectChanges) =>
+            storeAlbums(await reviseStoredAlbums(albumIds, selectChanges)),
         enrichAlbums: async (albumIds, selectChanges) =>
-            storeAlbums(await reviseStoredAlbums(albumIds, selectChanges, { ...context, currentTime: 0 })),
+            storeAlbums(
+                await reviseStoredAlbums(albumIds, selectChanges, { ...context, currentTime: 0 }),
+            ),
         deleteAlbums: async (albumIds) => storeAlbums(await reviseDeletedFlag(albumIds, true)),
-        restoreAlbums: async (albumIds) => insertWithinLimit(await reviseDeletedFlag(albumIds, false)),
+        restoreAlbums: async (albumIds) =>
+            insertWithinLimit(await reviseDeletedFlag(albumIds, false)),
     };
 };

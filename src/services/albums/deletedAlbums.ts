@@ -14,12 +14,21 @@ const getRetentionCutoff = (currentTime: number): string =>
     new Date(currentTime - DELETED_RETENTION_DAYS * millisecondsInDay).toISOString();
 
 /** Returns the albums that can still be restored, most recently deleted first. */
-export const listDeletedAlbums = (executor: SqlExecutor, currentTime: number): Promise<DeletedAlbum[]> => {
+export const listDeletedAlbums = (
+    executor: SqlExecutor,
+    currentTime: number,
+): Promise<DeletedAlbum[]> => {
     const { id, list, format, artist, title, coverUrl, customCoverKey, updatedAt } = albums;
     return executor
         .select({ id, list, format, artist, title, coverUrl, customCoverKey, deletedAt: updatedAt })
         .from(albums)
-        .where(and(IS_DELETED_WITH_CONTENT, isNull(albums.originalAlbumId), gte(updatedAt, getRetentionCutoff(currentTime))))
+        .where(
+            and(
+                IS_DELETED_WITH_CONTENT,
+                isNull(albums.originalAlbumId),
+                gte(updatedAt, getRetentionCutoff(currentTime)),
+            ),
+        )
         .orderBy(desc(updatedAt));
 };
 
@@ -27,7 +36,10 @@ export const listDeletedAlbums = (executor: SqlExecutor, currentTime: number): P
  * Erases the content of albums deleted before the retention period. The id, timestamps and
  * revisions remain, so that a device that was offline for longer cannot revive the album.
  */
-export const purgeDeletedAlbums = async (executor: SqlExecutor, currentTime: number): Promise<void> => {
+export const purgeDeletedAlbums = async (
+    executor: SqlExecutor,
+    currentTime: number,
+): Promise<void> => {
     await executor
         .update(albums)
         .set(EMPTY_ALBUM_CONTENT)

@@ -24,7 +24,10 @@ interface OperationResult<Data> {
     response: Response;
 }
 
-export type Operation<Data> = (client: Client<paths>, init: OperationInit) => Promise<OperationResult<Data>>;
+export type Operation<Data> = (
+    client: Client<paths>,
+    init: OperationInit,
+) => Promise<OperationResult<Data>>;
 
 export interface ApiClient {
     /** Runs `operation` with credentials and a timeout. Rejects with an `ApiError`. */
@@ -37,7 +40,8 @@ interface ApiClientOptions extends Pick<Services, 'apiUrl' | 'fetch'> {
 }
 
 const isErrorResponse = (body: unknown): body is components['schemas']['ErrorResponse'] =>
-    typeof (body as Partial<components['schemas']['ErrorResponse']> | null)?.error?.code === 'string';
+    typeof (body as Partial<components['schemas']['ErrorResponse']> | null)?.error?.code ===
+    'string';
 
 /** The API never answers in HTML or with an untyped 200. A captive portal or proxy does. */
 const isInterceptedResponse = ({ headers, status }: Response): boolean => {
@@ -50,7 +54,10 @@ const unwrapResult = <Data>({ data, error, response }: OperationResult<Data>): D
         return data as Data;
     }
     if (!isErrorResponse(error)) {
-        throw new ApiError('unreachable', `Response with status ${response.status} is not from the API`);
+        throw new ApiError(
+            'unreachable',
+            `Response with status ${response.status} is not from the API`,
+        );
     }
     throw new ApiError('refused', error.error.message, {
         status: response.status,
@@ -65,16 +72,26 @@ const buildHeaders = ({ token, deviceToken }: RequestOptions): Record<string, st
     ...(deviceToken && { 'X-Device-Token': deviceToken }),
 });
 
-export const createApiClient = ({ apiUrl, fetch, onTokenRejected }: ApiClientOptions): ApiClient => {
+export const createApiClient = ({
+    apiUrl,
+    fetch,
+    onTokenRejected,
+}: ApiClientOptions): ApiClient => {
     const client = createClient<paths>({ baseUrl: apiUrl, fetch, credentials: 'omit' });
 
-    const runOperation = async <Data>(options: RequestOptions, operation: Operation<Data>): Promise<OperationResult<Data>> => {
+    const runOperation = async <Data>(
+        options: RequestOptions,
+        operation: Operation<Data>,
+    ): Promise<OperationResult<Data>> => {
         const controller = new AbortController();
         const abortRequest = (): void => controller.abort();
         const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
         options.signal?.addEventListener('abort', abortRequest);
         try {
-            return await operation(client, { headers: buildHeaders(options), signal: controller.signal });
+            return await operation(client, {
+                headers: buildHeaders(options),
+                signal: controller.signal,
+            });
         } catch (cause) {
             const hasTimedOut = controller.signal.aborted && !options.signal?.aborted;
             throw hasTimedOut

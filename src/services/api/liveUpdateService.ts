@@ -2,7 +2,13 @@ import { io, type Socket } from 'socket.io-client';
 
 import type { LiveCredentials, LiveEvent, LiveUpdateService } from '../../types/services';
 
-const LIVE_EVENTS: LiveEvent[] = ['connect', 'disconnect', 'albums_changed', 'account_changed', 'support_changed'];
+const LIVE_EVENTS: LiveEvent[] = [
+    'connect',
+    'disconnect',
+    'albums_changed',
+    'account_changed',
+    'support_changed',
+];
 const MAX_RECONNECTION_DELAY_MS = 30_000;
 
 interface Connection {

@@ -3,5 +3,7 @@ import type { ApiClient } from './apiClient';
 
 export const createLookupService = (api: ApiClient): LookupService => ({
     findReleases: (query, signal) =>
-        api.send({ signal }, (client, init) => client.GET('/lookup', { ...init, params: { query } })),
+        api.send({ signal }, (client, init) =>
+            client.GET('/lookup', { ...init, params: { query } }),
+        ),
 });

@@ -12,7 +12,10 @@ export interface CoverDownloader {
     clearQueue(): void;
 }
 
-export const createCoverDownloader = ({ coverFiles, fetch }: Pick<Services, 'coverFiles' | 'fetch'>): CoverDownloader => {
+export const createCoverDownloader = ({
+    coverFiles,
+    fetch,
+}: Pick<Services, 'coverFiles' | 'fetch'>): CoverDownloader => {
     const queuedUrls = new Set<string>();
     /** URLs that are in progress or that the provider does not have. Not retried in this launch. */
     const skippedUrls = new Set<string>();
@@ -23,8 +26,11 @@ export const createCoverDownloader = ({ coverFiles, fetch }: Pick<Services, 'cov
         const controller = new AbortController();
         const timer = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
         try {
-            const response = await fetch(new Request(url, { signal: controller.signal, credentials: 'omit' }));
-            const isImage = response.ok && response.headers.get('Content-Type')?.startsWith('image/');
+            const response = await fetch(
+                new Request(url, { signal: controller.signal, credentials: 'omit' }),
+            );
+            const isImage =
+                response.ok && response.headers.get('Content-Type')?.startsWith('image/');
             if (!isImage || Number(response.headers.get('Content-Length')) > MAX_COVER_BYTES) {
                 return response.status === 404;
             }
@@ -43,7 +49,10 @@ export const createCoverDownloader = ({ coverFiles, fetch }: Pick<Services, 'cov
         workerCount += 1;
         for (const url of queuedUrls) {
             queuedUrls.delete(url);
-            if (!skippedUrls.has(url) && coverFiles.getUri(getProviderCoverFileName(url)) === null) {
+            if (
+                !skippedUrls.has(url) &&
+                coverFiles.getUri(getProviderCoverFileName(url)) === null
+            ) {
                 skippedUrls.add(url);
                 if (!(await downloadCover(url))) {
                     skippedUrls.delete(url);
@@ -56,7 +65,9 @@ export const createCoverDownloader = ({ coverFiles, fetch }: Pick<Services, 'cov
     return {
         async downloadCovers(coverUrls) {
             coverUrls.filter(isWebUrl).forEach((url) => queuedUrls.add(url));
-            await Promise.all(Array.from({ length: MAX_CONCURRENT_DOWNLOADS - workerCount }, runWorker));
+            await Promise.all(
+                Array.from({ length: MAX_CONCURRENT_DOWNLOADS - workerCount }, runWorker),
+            );
         },
         clearQueue: () => queuedUrls.clear(),
     };

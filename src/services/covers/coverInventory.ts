@@ -11,7 +11,10 @@ export interface CoverInventory {
     unusedFileNames: string[];
 }
 
-export const buildCoverInventory = async (executor: SqlExecutor, fileNames: string[]): Promise<CoverInventory> => {
+export const buildCoverInventory = async (
+    executor: SqlExecutor,
+    fileNames: string[],
+): Promise<CoverInventory> => {
     const references = await executor
         .select({ coverUrl: albums.coverUrl, customCoverKey: albums.customCoverKey })
         .from(albums)

@@ -1,6 +1,10 @@
 import type { CoverSource } from '../../types/album';
 import type { Bytes, Services, Unsubscribe } from '../../types/services';
-import { getCustomCoverFileName, getProviderCoverFileName, isWebUrl } from '../../utils/coverFileNames';
+import {
+    getCustomCoverFileName,
+    getProviderCoverFileName,
+    isWebUrl,
+} from '../../utils/coverFileNames';
 
 export interface CoverService {
     /** Returns the user's photo, else the saved provider cover, else the provider's URL. */
@@ -15,13 +19,19 @@ export interface CoverService {
     subscribe(listener: () => void): Unsubscribe;
 }
 
-export const createCoverService = ({ coverFiles, hashBytes }: Pick<Services, 'coverFiles' | 'hashBytes'>): CoverService => {
+export const createCoverService = ({
+    coverFiles,
+    hashBytes,
+}: Pick<Services, 'coverFiles' | 'hashBytes'>): CoverService => {
     const listeners = new Set<() => void>();
 
-    const getCustomCoverUri = (key: string): string | null => coverFiles.getUri(getCustomCoverFileName(key));
+    const getCustomCoverUri = (key: string): string | null =>
+        coverFiles.getUri(getCustomCoverFileName(key));
 
     const getProviderCoverUri = (coverUrl: string | null): string | null =>
-        isWebUrl(coverUrl) ? (coverFiles.getUri(getProviderCoverFileName(coverUrl)) ?? coverUrl) : null;
+        isWebUrl(coverUrl)
+            ? (coverFiles.getUri(getProviderCoverFileName(coverUrl)) ?? coverUrl)
+            : null;
 
     const writeCustomCover = async (key: string, bytes: Bytes): Promise<void> => {
         await coverFiles.writeFile(getCustomCoverFileName(key), bytes);

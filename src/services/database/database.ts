@@ -10,7 +10,9 @@ export interface Database {
     /** Runs single statements between transactions, so it sees committed data only. */
     executor: SqlExecutor;
     /** `callback` must use its argument: `executor` waits until the transaction ends. */
-    runTransaction<Result>(callback: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+    runTransaction<Result>(
+        callback: (transaction: SqlExecutor) => Promise<Result>,
+    ): Promise<Result>;
     close(): Promise<void>;
 }
 
@@ -24,10 +26,14 @@ const createExecutor = (execute: SqliteConnection['execute']): SqlExecutor =>
 /** Wraps `connection`. All transactions share it, so a mutex serializes them. */
 export const createDatabase = (connection: SqliteConnection): Database => {
     const mutex = new Mutex();
-    const transactionExecutor = createExecutor((statement, parameters) => connection.execute(statement, parameters));
+    const transactionExecutor = createExecutor((statement, parameters) =>
+        connection.execute(statement, parameters),
+    );
 
     return {
-        executor: createExecutor((statement, parameters) => mutex.runExclusive(() => connection.execute(statement, parameters))),
+        executor: createExecutor((statement, parameters) =>
+            mutex.runExclusive(() => connection.execute(statement, parameters)),
+        ),
         runTransaction: (callback) =>
             mutex.runExclusive(async () => {
                 await connection.execute('BEGIN IMMEDIATE');

@@ -20,6 +20,9 @@ export const defineStoredValue = <Value>(key: string): StoredValue<Value> => ({
             await executor.delete(appState).where(eq(appState.key, key));
             return;
         }
-        await executor.insert(appState).values({ key, value }).onConflictDoUpdate({ target: appState.key, set: { value } });
+        await executor
+            .insert(appState)
+            .values({ key, value })
+            .onConflictDoUpdate({ target: appState.key, set: { value } });
     },
 });

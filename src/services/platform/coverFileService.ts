@@ -12,7 +12,8 @@ export const createCoverFileService = (): CoverFileService => {
 
     return {
         getUri: (fileName) => findFile(fileName)?.uri ?? null,
-        listFileNames: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
+        listFileNames: async () =>
+            directory.exists ? directory.list().map(({ name }) => name) : [],
         openFile: async (fileName) => findFile(fileName),
         async writeFile(fileName, bytes) {
             directory.create({ idempotent: true });

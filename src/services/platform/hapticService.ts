@@ -1,4 +1,9 @@
-import { impactAsync, notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import {
+    impactAsync,
+    notificationAsync,
+    NotificationFeedbackType,
+    selectionAsync,
+} from 'expo-haptics';
 
 import type { HapticService } from '../../types/services';
 import { logError } from '../../utils/errors';

@@ -13,7 +13,10 @@ import { createForegroundFlag, createOnlineFlag } from './systemFlags';
 
 const ID_LENGTH = 21;
 
-type PortableServices = Omit<Services, 'secretStorage' | 'coverFiles' | 'documents' | 'photos' | 'links' | 'billing'>;
+type PortableServices = Omit<
+    Services,
+    'secretStorage' | 'coverFiles' | 'documents' | 'photos' | 'links' | 'billing'
+>;
 
 const getDeviceLocale = (): DeviceLocale => {
     const [locale] = getLocales();
@@ -44,6 +47,8 @@ export const createPortableServices = (apiUrl: string): PortableServices => ({
     foreground: createForegroundFlag(),
     locale: getDeviceLocale(),
     getCurrentTime: () => Date.now(),
-    createId: customRandom(urlAlphabet, ID_LENGTH, (byteCount) => getRandomValues(new Uint8Array(byteCount))),
+    createId: customRandom(urlAlphabet, ID_LENGTH, (byteCount) =>
+        getRandomValues(new Uint8Array(byteCount)),
+    ),
     hashBytes,
 });

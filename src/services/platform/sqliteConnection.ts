@@ -10,7 +10,10 @@ export const openSqliteConnection = async (): Promise<SqliteConnection> => {
         async execute(statementText, parameters = []) {
             const statement = await database.prepareAsync(statementText);
             try {
-                const result = await statement.executeForRawResultAsync<Record<string, SqliteValue>>(parameters);
+                const result =
+                    await statement.executeForRawResultAsync<Record<string, SqliteValue>>(
+                        parameters,
+                    );
                 return await result.getAllAsync();
             } finally {
                 await statement.finalizeAsync();

@@ -7,7 +7,8 @@ import type { SystemFlag } from '../../types/services';
 const isOnline = (state: NetworkState): boolean => state.isConnected !== false;
 
 /** iOS reports "inactive" behind a system dialog, where the app is still visible. */
-const isForeground = (status: AppStateStatus | string | null | undefined): boolean => status !== 'background';
+const isForeground = (status: AppStateStatus | string | null | undefined): boolean =>
+    status !== 'background';
 
 export const createOnlineFlag = (): SystemFlag => ({
     getValue: async () => isOnline(await getNetworkStateAsync()),
@@ -20,7 +21,9 @@ export const createOnlineFlag = (): SystemFlag => ({
 export const createForegroundFlag = (): SystemFlag => ({
     getValue: async () => isForeground(AppState.currentState),
     subscribe(listener) {
-        const subscription = AppState.addEventListener('change', (status) => listener(isForeground(status)));
+        const subscription = AppState.addEventListener('change', (status) =>
+            listener(isForeground(status)),
+        );
         return () => subscription.remove();
     },
 });

@@ -29,7 +29,10 @@ export interface BaseRuntime {
     feedbackStore: StoreApi<FeedbackState>;
 }
 
-export const createBaseRuntime = async (services: Services, database: Database): Promise<BaseRuntime> => {
+export const createBaseRuntime = async (
+    services: Services,
+    database: Database,
+): Promise<BaseRuntime> => {
     const [settingsStore, connectivityStore, sessionStore] = await Promise.all([
         loadSettingsStore(services.settingsStorage),
         loadConnectivityStore(services),
@@ -46,7 +49,10 @@ export const createBaseRuntime = async (services: Services, database: Database):
         }),
         // Screens have their own offline and retry states, and most queries read SQLite.
         queryClient: new QueryClient({
-            defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
+            defaultOptions: {
+                queries: { networkMode: 'always', retry: false },
+                mutations: { networkMode: 'always' },
+            },
         }),
         settingsStore,
         connectivityStore,

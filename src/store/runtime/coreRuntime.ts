@@ -36,7 +36,9 @@ export const createCoreRuntime = async (base: BaseRuntime): Promise<CoreRuntime>
         start: () =>
             combineUnsubscribes([
                 trackConnectivity(connectivityStore, services),
-                albums.subscribe(() => queryClient.invalidateQueries({ queryKey: [ALBUM_QUERY_KEY] })),
+                albums.subscribe(() =>
+                    queryClient.invalidateQueries({ queryKey: [ALBUM_QUERY_KEY] }),
+                ),
                 startMaintenance(base, albums, covers),
                 unlock.start(),
                 () => queryClient.clear(),

@@ -57,7 +57,9 @@ export const startMaintenance = (
         covers.subscribe(() => {
             canDeleteFiles = false;
         }),
-        albums.subscribe((event) => downloadCovers(event.albums.filter(isLiveAlbum).map(({ coverUrl }) => coverUrl))),
+        albums.subscribe((event) =>
+            downloadCovers(event.albums.filter(isLiveAlbum).map(({ coverUrl }) => coverUrl)),
+        ),
         () => clearTimeout(timer),
         downloader.clearQueue,
     ]);

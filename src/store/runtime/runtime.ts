@@ -21,11 +21,21 @@ export interface Runtime extends CoreRuntime {
 const assembleRuntime = async (services: Services, database: Database): Promise<Runtime> => {
     const core = await createCoreRuntime(await createBaseRuntime(services, database));
     const [add, transfer, account, support] = await Promise.all([
-        createAddRuntime(core), createTransferRuntime(core), createAccountRuntime(core), createSupportRuntime(core),
+        createAddRuntime(core),
+        createTransferRuntime(core),
+        createAccountRuntime(core),
+        createSupportRuntime(core),
     ]);
     return {
-        ...core, add, transfer, account, support,
-        start: () => combineUnsubscribes([core, add, transfer, account, support].map((part) => part.start())),
+        ...core,
+        add,
+        transfer,
+        account,
+        support,
+        start: () =>
+            combineUnsubscribes(
+                [core, add, transfer, account, support].map((part) => part.start()),
+            ),
     };
 };
 

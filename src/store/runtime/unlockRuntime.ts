@@ -7,7 +7,11 @@ export interface UnlockRuntime extends Startable {
 }
 
 // PLACEHOLDER
-export const createUnlockRuntime = async ({ sessionStore }: BaseRuntime): Promise<UnlockRuntime> => ({
-    entitlementStore: createStore(() => ({ isUnlocked: sessionStore.getState().account?.unlocked ?? false })),
+export const createUnlockRuntime = async ({
+    sessionStore,
+}: BaseRuntime): Promise<UnlockRuntime> => ({
+    entitlementStore: createStore(() => ({
+        isUnlocked: sessionStore.getState().account?.unlocked ?? false,
+    })),
     start: () => () => undefined,
 });

@@ -45,7 +45,11 @@ export const albums = sqliteTable(
     },
     (table) => [
         index('albums_sync_state').on(table.syncState),
-        index('albums_deleted').on(table.updatedAt).where(sql`deleted = 1`),
-        index('albums_conflict_copies').on(table.originalAlbumId).where(sql`original_album_id IS NOT NULL`),
+        index('albums_deleted')
+            .on(table.updatedAt)
+            .where(sql`deleted = 1`),
+        index('albums_conflict_copies')
+            .on(table.originalAlbumId)
+            .where(sql`original_album_id IS NOT NULL`),
     ],
 );

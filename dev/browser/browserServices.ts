@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { prepareZXingModule } from 'barcode-detector';
+import zxingReaderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
+
+import { createPhotoService } from '../../src/services/platform/photoService';
+import { createPortableServices } from '../../src/services/platform/portableServices';
+import type { Services } from '../../src/types/services';
+import { createBrowserCoverFiles } from './browserCoverFiles';
+import { createBrowserDocuments } from './browserDocuments';
+import { getPreviewOptions } from './previewOptions';
+import { seedDatabase } from './seedDatabase';
+
+const copyLink = (url: string): Promise<void> => navigator.clipboard.writeText(url);
+
+/** Creates the services of the browser preview, with stand-ins for what only a phone has. */
+export const createBrowserServices = (apiUrl: string): Omit<Services, 'billing'> => {
+    // expo-camera would otherwise load the barcode decoder from a CDN.
+    prepareZXingModule({ overrides: { locateFile: () => zxingReaderUrl } });
+
+    const portableServices = createPortableServices(apiUrl);
+    const coverFiles = createBrowserCoverFiles();
+
+    return {
+        ...portableServices,
+        async openDatabase() {
+            const [connection] = await Promise.all([
+                portableServices.openDatabase(),
+                coverFiles.loadStoredFiles(),
+            ]);
+            const { initialAlbums } = getPreviewOptions();
+            if (initialAlbums) {
+                await seedDatabase(connection, initialAlbums, portableServices);
+            }
+            return connection;
+        },
+        secretStorage: AsyncStorage,
+        coverFiles,
+        documents: createBrowserDocuments(),
+        photos: createPhotoService(
+            async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+        ),
+        links: { copyLink, shareLink: copyLink },
+    };
+};

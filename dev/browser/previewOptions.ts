@@ -1,0 +1,16 @@
+import type { AlbumDraft } from '../../src/types/album';
+
+/** Options that an automated browser sets on `window.gatefoldPreview` before the page loads. */
+export interface PreviewOptions {
+    apiUrl?: string;
+    /** Added when the database holds no album, regardless of the album limit. */
+    initialAlbums?: AlbumDraft[];
+}
+
+declare global {
+    interface Window {
+        gatefoldPreview?: PreviewOptions;
+    }
+}
+
+export const getPreviewOptions = (): PreviewOptions => window.gatefoldPreview ?? {};

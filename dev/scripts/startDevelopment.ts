@@ -1,0 +1,36 @@
+/** Starts the server and Expo, and stops both when either ends. Arguments go to `expo start`. */
+import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
+
+import { DEV_API_PORT } from '../ports';
+import { getDevServerCommand } from './devServerCommand';
+
+if (!existsSync('server/.venv')) {
+    console.error(
+        'server/.venv does not exist. Run the server install command in README.md first.',
+    );
+    process.exit(1);
+}
+
+const expoArguments = process.argv.slice(2);
+const host = expoArguments.includes('--localhost') ? '127.0.0.1' : '0.0.0.0';
+
+const childProcesses = [
+    spawn(getDevServerCommand(host, DEV_API_PORT), {
+        shell: true,
+        stdio: ['ignore', 'inherit', 'inherit'],
+    }),
+    // Expo gets the terminal's input for its keyboard commands.
+    spawn('expo', ['start', ...expoArguments, 'dev'], { stdio: 'inherit' }),
+];
+
+const stopChildProcesses = (): void => childProcesses.forEach((child) => child.kill());
+
+for (const child of childProcesses) {
+    child.on('exit', (exitCode) => {
+        process.exitCode ||= exitCode ?? 0;
+        stopChildProcesses();
+    });
+}
+process.on('SIGINT', stopChildProcesses);
+process.on('SIGTERM', stopChildProcesses);

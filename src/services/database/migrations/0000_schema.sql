@@ -1,0 +1,70 @@
+CREATE TABLE `album_listings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`list` text NOT NULL,
+	`format` text NOT NULL,
+	`artist` text NOT NULL,
+	`artist_key` text NOT NULL,
+	`title_key` text NOT NULL,
+	`release_year` integer,
+	`added_at` text NOT NULL,
+	`barcode` text,
+	`genre` text,
+	`genre_key` text,
+	`label` text,
+	`label_key` text,
+	`purchase_price` text,
+	`currency` text NOT NULL,
+	`total_seconds` integer NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `album_listings_artist` ON `album_listings` (`list`,`artist_key`);--> statement-breakpoint
+CREATE INDEX `album_listings_title` ON `album_listings` (`list`,`title_key`);--> statement-breakpoint
+CREATE INDEX `album_listings_year` ON `album_listings` (`list`,`release_year`);--> statement-breakpoint
+CREATE INDEX `album_listings_added_at` ON `album_listings` (`list`,`added_at`);--> statement-breakpoint
+CREATE INDEX `album_listings_barcode` ON `album_listings` (`barcode`);--> statement-breakpoint
+CREATE TABLE `albums` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text,
+	`deleted` integer NOT NULL,
+	`original_album_id` text,
+	`sync_state` text NOT NULL,
+	`sync_error` text,
+	`synced_revision_id` text,
+	`revision_ids` text NOT NULL,
+	`added_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`list` text NOT NULL,
+	`format` text NOT NULL,
+	`barcode` text,
+	`artist` text NOT NULL,
+	`title` text NOT NULL,
+	`label` text,
+	`release_year` integer,
+	`genre` text,
+	`cover_url` text,
+	`custom_cover_key` text,
+	`source_id` text,
+	`catalog_number` text,
+	`country` text,
+	`edition` text,
+	`rating` integer,
+	`purchase_date` text,
+	`purchase_price` text,
+	`currency` text NOT NULL,
+	`purchase_store` text,
+	`media_grade` text,
+	`sleeve_grade` text,
+	`storage_location` text,
+	`max_price` text,
+	`notes` text NOT NULL,
+	`tracks` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `albums_sync_state` ON `albums` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `albums_deleted` ON `albums` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
+CREATE INDEX `albums_conflict_copies` ON `albums` (`original_album_id`) WHERE original_album_id IS NOT NULL;--> statement-breakpoint
+CREATE TABLE `app_state` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
