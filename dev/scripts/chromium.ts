@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
 export const findChromiumPath = (): string => {
-    const directories = (process.env.PATH ?? '').split(path.delimiter);
+    const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
     const executablePath =
         process.env.CHROMIUM_PATH ??
         EXECUTABLE_NAMES.flatMap((name) =>

@@ -1,9 +1,17 @@
 /** Starts the server and Expo, and stops both when either ends. Arguments go to `expo start`. */
 import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 
 import { DEV_API_PORT } from '../ports';
 import { getDevServerCommand } from './devServerCommand';
+
+const LOOPBACK_ADDRESS = '127.0.0.1';
+
+const findLanAddress = (): string =>
+    Object.values(networkInterfaces())
+        .flat()
+        .find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? LOOPBACK_ADDRESS;
 
 if (!existsSync('server/.venv')) {
     console.error(
@@ -13,11 +21,15 @@ if (!existsSync('server/.venv')) {
 }
 
 const expoArguments = process.argv.slice(2);
-const host = expoArguments.includes('--localhost') ? '127.0.0.1' : '0.0.0.0';
+const isLoopbackOnly = expoArguments.includes('--localhost');
+const host = isLoopbackOnly ? LOOPBACK_ADDRESS : '0.0.0.0';
+// Cover and share links must open on a phone too.
+const publicUrl = `http://${isLoopbackOnly ? LOOPBACK_ADDRESS : findLanAddress()}:${DEV_API_PORT}`;
 
 const childProcesses = [
     spawn(getDevServerCommand(host, DEV_API_PORT), {
         shell: true,
+        env: { PUBLIC_URL: publicUrl, ...process.env },
         stdio: ['ignore', 'inherit', 'inherit'],
     }),
     // Expo gets the terminal's input for its keyboard commands.

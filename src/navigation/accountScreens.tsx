@@ -1,0 +1,4 @@
+import { RootStack } from './RootStack';
+
+// PLACEHOLDER
+export const accountScreens = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,4 @@
+import { RootStack } from './RootStack';
+
+// PLACEHOLDER
+export const addScreens = <RootStack.Group>{null}</RootStack.Group>;
