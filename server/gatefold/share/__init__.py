@@ -2,8 +2,10 @@
 
 from apiflask import APIFlask
 
-from gatefold.share import routes
+from gatefold.share import owner_pages, routes, shared_pages
 
 
 def init_share(app: APIFlask) -> None:
     app.register_blueprint(routes.blueprint)
+    app.register_blueprint(shared_pages.blueprint)
+    app.register_blueprint(owner_pages.blueprint)

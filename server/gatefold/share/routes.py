@@ -5,7 +5,7 @@ from gatefold.database import db
 from gatefold.live_updates import emit_to_account
 from gatefold.schemas import ApiModel
 from gatefold.share import service
-from gatefold.web.urls import build_public_url
+from gatefold.urls import build_share_url
 
 blueprint = APIBlueprint("share", __name__)
 
@@ -16,7 +16,7 @@ class ShareLink(ApiModel):
 
 
 def build_share_link(slug: str) -> ShareLink:
-    return ShareLink(slug=slug, url=build_public_url(f"/s/{slug}"))
+    return ShareLink(slug=slug, url=build_share_url(slug))
 
 
 def commit_account_change() -> None:

@@ -4,8 +4,8 @@ import secrets
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
-from werkzeug.security import check_password_hash, generate_password_hash
 
+from gatefold.auth.passwords import hash_password, verify_password
 from gatefold.auth.service import normalize_email
 from gatefold.auth.tokens import TOKEN_BYTE_COUNT, hash_token
 from gatefold.support.models import Agent, AgentToken
@@ -18,7 +18,7 @@ def find_agent(session: Session, email: str) -> Agent | None:
 def save_agent(session: Session, email: str, password: str) -> Agent:
     """Create the agent, or replace an existing agent's password and revoke its tokens."""
     agent = find_agent(session, email) or Agent(email=normalize_email(email))
-    agent.password_hash = generate_password_hash(password)
+    agent.password_hash = hash_password(password)
     session.add(agent)
     session.flush()
     session.execute(delete(AgentToken).filter_by(agent_id=agent.id))
@@ -29,9 +29,9 @@ def authenticate_agent(session: Session, email: str, password: str) -> Agent | N
     agent = find_agent(session, email)
     if agent is None:
         # Hash anyway, so that the response time does not reveal which emails are agents.
-        generate_password_hash(password)
+        hash_password(password)
         return None
-    return agent if check_password_hash(agent.password_hash, password) else None
+    return agent if verify_password(agent.password_hash, password) else None
 
 
 def issue_agent_token(session: Session, agent: Agent) -> str:

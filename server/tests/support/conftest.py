@@ -2,6 +2,10 @@ import secrets
 
 import pytest
 
+from gatefold.support.models import Agent
+from tests.conftest import PASSWORD_HASH
+from tests.support.actions import AGENT_EMAIL, sign_in_agent
+
 
 @pytest.fixture
 def create_device(app):
@@ -18,3 +22,12 @@ def create_device(app):
 @pytest.fixture
 def device(create_device):
     return create_device()
+
+
+@pytest.fixture
+def agent_browser(app, session):
+    session.add(Agent(email=AGENT_EMAIL, password_hash=PASSWORD_HASH))
+    session.commit()
+    browser = app.test_client()
+    sign_in_agent(browser)
+    return browser

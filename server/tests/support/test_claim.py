@@ -2,7 +2,7 @@ from sqlalchemy import select
 
 from gatefold.support.models import Conversation, Message
 from tests.api_client import PASSWORD
-from tests.support.messages import claim_thread, get_bodies, send_message
+from tests.support.actions import claim_thread, get_bodies, send_message
 
 
 def test_claim_merges_the_threads_in_chronological_order(client, device):

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from gatefold.auth.tokens import hash_token
 from gatefold.support.models import Conversation
 from gatefold.support.routes import MAX_WRITES_PER_MINUTE
-from tests.support.messages import get_bodies, send_message
+from tests.support.actions import get_bodies, send_message
 
 
 def test_new_device_has_an_empty_thread(device):

@@ -1,0 +1,94 @@
+"""Renders one account's list, album and cover responses for a shared link or for the owner."""
+
+from dataclasses import dataclass
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from flask import Response, abort, make_response, render_template, request, url_for
+from sqlalchemy import RowMapping
+
+from gatefold.database import db
+from gatefold.media.responses import send_cover
+from gatefold.share.albums import find_album, get_album_page, is_cover_listed
+from gatefold.share.list_query import (
+    FORMAT_LABELS,
+    LIST_LABELS,
+    MAX_SEARCH_LENGTH,
+    SORT_LABELS,
+    ListQuery,
+)
+from gatefold.share.tracks import group_tracks, summarize_tracks
+from gatefold.web.error_pages import ErrorPage
+
+LONG_SEARCH_PAGE = ErrorPage(
+    "search", "That search is too long", f"Use at most {MAX_SEARCH_LENGTH} characters."
+)
+
+
+@dataclass(frozen=True)
+class Viewer:
+    owner_id: UUID
+    # None for the signed-in owner.
+    slug: str | None
+
+    @property
+    def is_owner(self) -> bool:
+        return self.slug is None
+
+    def build_url(self, view_name: str, **values: Any) -> str:
+        blueprint_name = "owner" if self.is_owner else "shared"
+        return url_for(f"{blueprint_name}.{view_name}", slug=self.slug, **values)
+
+    def build_cover_url(self, album: RowMapping) -> str | None:
+        if album["custom_cover_key"]:
+            return self.build_url("get_cover", key=album["custom_cover_key"])
+        cover_url: str = album["cover_url"] or ""
+        return cover_url if cover_url.lower().startswith(("https://", "http://")) else None
+
+    def render_list(self) -> Response:
+        query = ListQuery.model_validate(request.args.to_dict())
+        if len(query.q) > MAX_SEARCH_LENGTH:
+            return LONG_SEARCH_PAGE.render(400)
+        page = get_album_page(db.session, self.owner_id, query)
+        return self._render("share/list.html", query, **vars(page))
+
+    def render_album(self, album_id: str) -> Response:
+        query = ListQuery.model_validate(request.args.to_dict())
+        album = find_album(
+            db.session, self.owner_id, album_id, include_personal_fields=self.is_owner
+        )
+        if album is None:
+            return make_response(self._render("share/missing_album.html", query), 404)
+        return self._render(
+            "share/album.html",
+            query,
+            album=album,
+            cover_url=self.build_cover_url(album),
+            track_groups=group_tracks(album["tracks"]),
+            track_summary=summarize_tracks(album["tracks"]),
+        )
+
+    def send_cover(self, key: str) -> Response:
+        if not is_cover_listed(db.session, self.owner_id, key):
+            abort(404)
+        return send_cover(self.owner_id, key)
+
+    def _build_list_url(self, query: ListQuery, page: int = 1, **changes: Any) -> str:
+        return self.build_url("show_list", **query.build_parameters(page=page, **changes))
+
+    def _render(self, template_name: str, query: ListQuery, **context: Any) -> Response:
+        html = render_template(
+            template_name,
+            viewer=self,
+            query=query,
+            build_list_url=partial(self._build_list_url, query),
+            # An album's URL carries the list's state, so that its back link restores that state.
+            build_album_url=partial(self.build_url, "show_album", **query.build_parameters()),
+            FORMAT_LABELS=FORMAT_LABELS,
+            LIST_LABELS=LIST_LABELS,
+            SORT_LABELS=SORT_LABELS,
+            MAX_SEARCH_LENGTH=MAX_SEARCH_LENGTH,
+            **context,
+        )
+        return make_response(html)
