@@ -3,6 +3,7 @@ export interface Account {
     email: string;
     shareEnabled: boolean;
     shareSlug: string | null;
+    shareUrl: string | null;
     unlocked: boolean;
 }
 

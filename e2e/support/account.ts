@@ -1,0 +1,31 @@
+import { expect, type Page } from '@playwright/test';
+
+import { createServerAccount } from '../../test/support/serverAccounts';
+import { API_URL } from './addresses';
+import { getButton, getField, getText } from './app';
+
+interface Credentials {
+    email: string;
+    password: string;
+}
+
+/** Signs up through the API, by default with an unused email. */
+export const createAccount = (email?: string) => createServerAccount(API_URL, email);
+
+/** Goes from a tab screen to the sign-in form and submits it. */
+export const submitSignIn = async (page: Page, { email, password }: Credentials) => {
+    await getButton(page, 'Account').click();
+    await getButton(page, 'Sign In').click();
+    await getField(page, 'Email').fill(email);
+    await getField(page, 'Password').fill(password);
+    await getField(page, 'Password').press('Enter');
+};
+
+export const waitForBackup = (page: Page) =>
+    expect(getText(page, 'Everything is backed up')).toBeVisible();
+
+/** Signs in from a tab screen, and ends on the Account screen after the first sync. */
+export const signIn = async (page: Page, credentials: Credentials) => {
+    await submitSignIn(page, credentials);
+    await waitForBackup(page);
+};

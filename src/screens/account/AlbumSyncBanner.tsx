@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../components';
+import type { Album } from '../../types/album';
+
+/** Tells that the server rejected `album`, or that it has a conflict. */
+export const AlbumSyncBanner = ({ album }: { album: Album }): ReactElement | null => {
+    const navigation = useNavigation();
+
+    if (album.syncError !== null) {
+        return (
+            <Banner
+                tone="danger"
+                icon="cloud-offline-outline"
+                title="Not backed up"
+                message={album.syncError}
+                onPress={() => navigation.navigate('EditAlbum', { albumId: album.id })}
+            />
+        );
+    }
+    if (album.syncState === 'conflict') {
+        return (
+            <Banner
+                tone="accent"
+                icon="git-compare-outline"
+                title="Edited on two devices"
+                message="Compare the versions and keep one"
+                onPress={() => navigation.navigate('Conflict', { albumId: album.id })}
+            />
+        );
+    }
+    return null;
+};
