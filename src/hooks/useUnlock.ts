@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from './useRuntime';
@@ -8,10 +9,22 @@ export const useIsUnlocked = (): boolean =>
 
 /** Returns a function that opens Unlock and, once it closes, resolves with whether the app is unlocked. */
 export const useRequestUnlock = (): (() => Promise<boolean>) => {
-    const navigation = useNavigation();
-    // PLACEHOLDER
-    return async () => {
-        navigation.navigate('Unlock');
-        return false;
-    };
+    const { entitlementStore } = useRuntime().unlock;
+    const container = useContext(NavigationContainerRefContext);
+    if (!container) {
+        throw new Error('useRequestUnlock requires a NavigationContainer');
+    }
+    return useCallback(
+        () =>
+            new Promise((resolve) => {
+                container.navigate('Unlock');
+                const unsubscribe = container.addListener('state', () => {
+                    if (!container.getRootState()?.routes.some(({ name }) => name === 'Unlock')) {
+                        unsubscribe();
+                        resolve(entitlementStore.getState().isUnlocked);
+                    }
+                });
+            }),
+        [container, entitlementStore],
+    );
 };

@@ -1,4 +1,8 @@
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { RootStack } from './RootStack';
 
-// PLACEHOLDER
-export const settingsScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const settingsScreens = (
+    <RootStack.Group>
+        <RootStack.Screen name="Settings" component={SettingsScreen} />
+    </RootStack.Group>
+);
