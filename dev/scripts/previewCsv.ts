@@ -12,7 +12,7 @@ import { parseAlbums } from '../../src/utils/csv/parseAlbums';
 import { readCsvRows } from '../../src/utils/csv/readRows';
 import { SOURCE_CONVENTIONS } from '../../src/utils/csv/sources';
 import { createCsvTable, detectDateOrder } from '../../src/utils/csv/table';
-import { assertFileSize, MAX_CSV_BYTES } from '../../src/utils/importFile';
+import { assertFileSize, MAX_CSV_BYTES } from '../../src/utils/transferFile';
 import { CURRENCY_PATTERN } from '../../src/utils/price';
 
 const USAGE =
@@ -68,7 +68,8 @@ const previewCsv = (): ParsedAlbums => {
 process.env.TZ = 'UTC';
 
 try {
-    console.log(JSON.stringify(previewCsv(), null, 2));
+    const { albums, skippedRows } = previewCsv();
+    console.log(JSON.stringify({ albums, skippedRows }, null, 2));
 } catch (error) {
     console.error(error instanceof Error ? error.message : error);
     process.exitCode = 1;

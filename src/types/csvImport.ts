@@ -77,4 +77,6 @@ export interface SkippedRow {
 export interface ParsedAlbums {
     albums: AlbumDraft[];
     skippedRows: SkippedRow[];
+    /** How many of `albums` took their list, and their format, from `CsvOptions`. */
+    defaultCounts: { list: number; format: number };
 }

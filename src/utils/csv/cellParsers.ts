@@ -2,7 +2,7 @@ import type { AlbumChanges } from '../../types/album';
 import type { CsvField, DateOrder } from '../../types/csvImport';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { CURRENCY_PATTERN, type DecimalSeparator } from '../price';
-import { countCodePoints } from '../text';
+import { exceedsLength, truncateText } from '../textLength';
 import { parseDate, parseTimestamp, parseYear } from './dateValues';
 import {
     isPlainFormat,
@@ -39,15 +39,6 @@ const EMPTY_CELL: ParsedCell = { fields: {} };
 const NOTE_CELL: ParsedCell = { fields: {}, needsNote: true };
 const PLACEHOLDER = /^(?:[-–—?]+|#?n\/a|none|null|0+[-/.]0+[-/.]0+(?: 00:00:00)?)$/i;
 
-/** A code point is at most two code units, so a longer text need not be counted. */
-export const exceedsLength = (text: string, maxLength: number): boolean =>
-    text.length > maxLength && (text.length > 2 * maxLength || countCodePoints(text) > maxLength);
-
-export const truncateText = (text: string, maxLength: number): string =>
-    exceedsLength(text, maxLength)
-        ? `${[...text.slice(0, 2 * maxLength)].slice(0, maxLength - 1).join('')}…`
-        : text;
-
 const createCell = <Field extends CsvField>(
     field: Field,
     value: AlbumChanges[Field] | null,
@@ -57,7 +48,7 @@ const parseFormatCell: CellParser = (text, { isFormatEdition }) => {
     const medium = parseMedium(text);
     if (medium === 'unsupported') {
         const name = truncateText(text, MAX_TEXT_LENGTH);
-        return { fields: {}, skipReason: `"${name}" is not a CD or vinyl format` };
+        return { fields: {}, skipReason: `“${name}” is not a CD or vinyl format` };
     }
     const fields = medium === 'unspecified' ? {} : { format: medium };
     if (exceedsLength(text, MAX_TEXT_LENGTH)) {
@@ -69,7 +60,7 @@ const parseFormatCell: CellParser = (text, { isFormatEdition }) => {
 
 const parseListCell: CellParser = (text) => {
     if (isUnownedStatus(text)) {
-        return { fields: {}, skipReason: `Marked "${text}"` };
+        return { fields: {}, skipReason: `Marked “${text}”` };
     }
     const list = parseStatusList(text);
     return list ? { fields: { list }, needsNote: true } : createCell('list', parseList(text));

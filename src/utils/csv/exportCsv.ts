@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import type { Album } from '../../types/album';
 import { CSV_FIELDS, type CsvField } from '../../types/csvImport';
+import type { Bytes } from '../../types/services';
 import { formatBarcode } from '../barcode';
 import { FORMAT_LABELS, LIST_LABELS } from '../labels';
 import { FIELD_LABELS } from './headerAliases';
@@ -25,7 +26,7 @@ const getCellValue = (album: ExportedAlbum, field: CsvField): string | number | 
     }
 };
 
-export const createCsvExport = (albums: ExportedAlbum[]): Uint8Array => {
+export const createCsvExport = (albums: ExportedAlbum[]): Bytes => {
     const text = Papa.unparse(
         [
             CSV_FIELDS.map((field) => FIELD_LABELS[field]),

@@ -1,5 +1,7 @@
 import type { AlbumFields } from '../../types/album';
-import { getCompactKey, getNameKey } from '../text';
+import { normalizeBarcode } from '../barcode';
+import { hasSameBarcode, hasSharedCatalogNumber } from '../pressingIdentifiers';
+import { getNameKey } from '../text';
 
 interface Entry<Fields extends AlbumFields = AlbumFields> {
     album: Fields;
@@ -50,19 +52,13 @@ const createKeyGetter =
 const countReleaseValues = (album: AlbumFields): number =>
     RELEASE_FIELDS.reduce((count, field) => count + Number(album[field] !== null), 0);
 
-/** A catalog number field can hold several, separated by commas. */
-export const hasSharedCatalogNumber = (first: string, second: string): boolean => {
-    const firstKeys = first.split(',').map(getCompactKey);
-    return second.split(',').some((number) => firstKeys.includes(getCompactKey(number)));
-};
-
 /** Compares the most specific identifier that both albums have. */
 const canBeSamePressing = (row: AlbumFields, stored: AlbumFields): boolean => {
     if (row.barcode && stored.barcode) {
-        return row.barcode === stored.barcode;
+        return hasSameBarcode(row, stored);
     }
     if (row.catalogNumber && stored.catalogNumber) {
-        return hasSharedCatalogNumber(row.catalogNumber, stored.catalogNumber);
+        return hasSharedCatalogNumber(row, stored);
     }
     return !row.releaseYear || !stored.releaseYear || row.releaseYear === stored.releaseYear;
 };
@@ -75,7 +71,7 @@ const MATCH_RULES: MatchRule[] = [
         isMatch: (row, stored) =>
             RELEASE_FIELDS.every((field) => row[field] === null || row[field] === stored[field]),
     },
-    { getKey: ({ album }) => album.barcode && `${album.list}${album.barcode}` },
+    { getKey: ({ album }) => album.barcode && `${album.list}${normalizeBarcode(album.barcode)}` },
     { getKey: ({ album, nameKey }) => album.catalogNumber && nameKey, isMatch: canBeSamePressing },
     { getKey: ({ nameKey }) => nameKey, isMatch: canBeSamePressing },
 ];

@@ -3,7 +3,7 @@ import type { CsvOptions, CsvRow, CsvTable, ParsedAlbums } from '../../types/csv
 import { createAlbumDraft } from '../albumDraft';
 import { joinDetails } from '../labels';
 import { MAX_NOTES_LENGTH, MAX_TEXT_LENGTH } from '../limits';
-import { exceedsLength, truncateText } from './cellParsers';
+import { exceedsLength, truncateText } from '../textLength';
 import { type ColumnReader, createColumnReaders } from './columnReaders';
 
 interface ParsedRow {
@@ -69,7 +69,11 @@ export const parseAlbums = (table: CsvTable, options: CsvOptions): ParsedAlbums 
         ...table.columns.map((column) => (column.target === 'addedAt' ? column.index + 1 : 0)),
     );
 
-    const result: ParsedAlbums = { albums: [], skippedRows: [] };
+    const result: ParsedAlbums = {
+        albums: [],
+        skippedRows: [],
+        defaultCounts: { list: 0, format: 0 },
+    };
     for (const row of table.dataRows) {
         const { fields, skipReason } = parseRow(row, readers, currency);
         const reason =
@@ -87,6 +91,8 @@ export const parseAlbums = (table: CsvTable, options: CsvOptions): ParsedAlbums 
             });
         } else {
             result.albums.push(createAlbumDraft({ list, format, currency, ...fields }));
+            result.defaultCounts.list += Number(!fields.list);
+            result.defaultCounts.format += Number(!fields.format);
         }
     }
     return result;

@@ -4,13 +4,13 @@ import type { CsvRow } from '../../types/csvImport';
 import {
     assertFileSize,
     assertRowCount,
-    ImportFileError,
     MAX_CSV_BYTES,
     MAX_CSV_COLUMN_COUNT,
-    MAX_IMPORT_ROW_COUNT,
     removeControlCharacters,
-} from '../importFile';
-import { countHeaderFields, HEADER_SEARCH_ROW_COUNT } from './headerAliases';
+    SAVE_AS_CSV_ADVICE,
+    TransferFileError,
+} from '../transferFile';
+import { countHeaderFields, findHeaderRow, HEADER_SEARCH_ROW_COUNT } from './headerAliases';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
@@ -19,14 +19,13 @@ const MAX_SHEET_ROW_COUNT = 2 ** 20 + 1;
 /** UTF-16 text without a byte order mark is often valid UTF-8, with NUL as every other byte. */
 const ALTERNATING_NULS = /\0[^\0]\0/;
 
-const ENCODING_MESSAGE =
-    'This file isn\'t saved as UTF-8 text. Open it in your spreadsheet app, choose Save As or Export, and pick "CSV UTF-8".';
+const ENCODING_MESSAGE = `This file isn't saved as UTF-8 text. ${SAVE_AS_CSV_ADVICE}`;
 
 const decodeText = (bytes: Uint8Array): string => {
     try {
         return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
     } catch (error) {
-        throw new ImportFileError(ENCODING_MESSAGE, { cause: error });
+        throw new TransferFileError(ENCODING_MESSAGE, { cause: error });
     }
 };
 
@@ -52,12 +51,12 @@ const removeSpacesBeforeQuotes = (text: string, delimiter: string): string =>
 
 const hasText = (cell: string): boolean => cell.trim() !== '';
 
-/** Returns the non-empty rows of a CSV file, with trimmed cells. Throws `ImportFileError`. */
+/** Returns the non-empty rows of a CSV file, with trimmed cells. Throws `TransferFileError`. */
 export const readCsvRows = (bytes: Uint8Array): CsvRow[] => {
     assertFileSize(bytes.length, MAX_CSV_BYTES);
     const rawText = decodeText(bytes);
     if (ALTERNATING_NULS.test(rawText)) {
-        throw new ImportFileError(ENCODING_MESSAGE);
+        throw new TransferFileError(ENCODING_MESSAGE);
     }
     const text = removeControlCharacters(rawText).replace(/\r\n?/g, '\n').normalize('NFC');
     const delimiter = detectDelimiter(text);
@@ -72,12 +71,12 @@ export const readCsvRows = (bytes: Uint8Array): CsvRow[] => {
         step: ({ data, errors }) => {
             rowNumber += 1;
             if (errors.length > 0) {
-                throw new ImportFileError(
+                throw new TransferFileError(
                     `Row ${rowNumber} has a quotation mark (") that is misplaced or never closed. Correct that row, or save the file again from your spreadsheet app.`,
                 );
             }
             if (data.slice(MAX_CSV_COLUMN_COUNT).some(hasText)) {
-                throw new ImportFileError(
+                throw new TransferFileError(
                     `Row ${rowNumber} has more than ${MAX_CSV_COLUMN_COUNT} columns. Remove the ones you don't need.`,
                 );
             }
@@ -85,12 +84,14 @@ export const readCsvRows = (bytes: Uint8Array): CsvRow[] => {
                 const cells = data.slice(0, MAX_CSV_COLUMN_COUNT).map((cell) => cell.trim());
                 rows.push({ rowNumber, cells });
             }
-            assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT, MAX_IMPORT_ROW_COUNT);
+            assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
             assertRowCount(rowNumber, MAX_SHEET_ROW_COUNT);
         },
     });
     if (rows.length === 0) {
-        throw new ImportFileError('This file is empty. Export it again and choose the new file.');
+        throw new TransferFileError('This file is empty. Export it again and choose the new file.');
     }
+    const headerRow = findHeaderRow(rows);
+    assertRowCount(rows.length - (headerRow ? rows.indexOf(headerRow) + 1 : 0));
     return rows;
 };

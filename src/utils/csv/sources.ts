@@ -36,9 +36,9 @@ const CLZ_HEADER_KEYS = [
 const MIN_CLZ_HEADER_COUNT = 3;
 const GATEFOLD_HEADER_KEYS = ['list', 'edition', 'sleevegrade', 'maxprice', 'dateadded'];
 
-/** Only the notes keep line breaks, tabs and no-break spaces. */
+/** Only the notes keep line breaks and tabs. */
 const collapseWhitespace = (value: string, field: CsvField): string =>
-    field === 'notes' ? value : value.replace(/\s+/g, ' ');
+    field === 'notes' ? value.replaceAll('\u00a0', ' ') : value.replace(/\s+/g, ' ');
 
 /** Discogs writes one item for each label credit, so "ATCO, ATCO" is one label. */
 const cleanDiscogsList = (value: string): string => {
@@ -63,7 +63,7 @@ const cleanDiscogsValue = (rawValue: string, field: CsvField): string => {
         case 'rating':
             return Number(value) === 0 ? '' : value;
         case 'storageLocation':
-            return /^uncategorized$/i.test(value) ? '' : value;
+            return getCompactKey(value) === 'uncategorized' ? '' : value;
         default:
             return value;
     }

@@ -1,12 +1,4 @@
-import type {
-    ColumnTarget,
-    CsvColumn,
-    CsvField,
-    CsvRow,
-    CsvTable,
-    DateOrder,
-} from '../../types/csvImport';
-import { assertRowCount } from '../importFile';
+import type { ColumnTarget, CsvField, CsvRow, CsvTable, DateOrder } from '../../types/csvImport';
 import { getDateOrder, parseYear } from './dateValues';
 import { findHeaderTarget } from './headerAliases';
 import { parseGrade, parseMedium } from './keywordValues';
@@ -42,7 +34,6 @@ const inferField = (values: string[]): CsvField | undefined =>
 /** Splits `rows` at `headerRow`, identifies the source and proposes a target for each column. */
 export const createCsvTable = (rows: CsvRow[], headerRow: CsvRow | null): CsvTable => {
     const dataRows = headerRow ? rows.slice(rows.indexOf(headerRow) + 1) : rows;
-    assertRowCount(dataRows.length);
     const headers = headerRow?.cells ?? [];
     const source = detectSource(headers);
     const usedTargets = new Set(headers.map(findHeaderTarget));
@@ -83,9 +74,6 @@ export const setColumnTarget = (
         column.index === columnIndex ? { ...column, target } : column,
     ),
 });
-
-export const getColumnName = (column: CsvColumn): string =>
-    column.header || `Column ${column.index + 1}`;
 
 /** Returns the non-empty values of the columns that are mapped to one of `fields`. */
 export const getFieldValues = (table: CsvTable, fields: ColumnTarget[]): string[] =>

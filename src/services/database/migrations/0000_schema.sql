@@ -68,3 +68,7 @@ CREATE TABLE `app_state` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `enrichment_queue` (
+	`album_id` text PRIMARY KEY NOT NULL
+);

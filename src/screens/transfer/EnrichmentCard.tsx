@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { IconButton, ProgressBar } from '../../components';
+import { useEnrichment } from '../../hooks/transfer/useEnrichment';
+import { formatProgress, getProgressFraction } from '../../utils/transferProgress';
+import { ENRICHMENT_STATUS_VIEWS } from './enrichmentStatusViews';
+import { TransferCard } from './TransferCard';
+
+export const EnrichmentCard = (): ReactElement | null => {
+    const enrichment = useEnrichment();
+    const { status, totalCount, matchedCount, isPaused } = enrichment;
+    if (totalCount === 0) {
+        return null;
+    }
+    if (status === 'finished') {
+        return (
+            <TransferCard
+                icon={matchedCount > 0 ? 'checkmark' : 'search-outline'}
+                tone={matchedCount > 0 ? 'success' : 'neutral'}
+                title={`Found details for ${formatProgress({ completedCount: matchedCount, totalCount })}`}
+                subtitle={
+                    matchedCount < totalCount
+                        ? 'Open any other album to search for its details.'
+                        : 'Your own entries were left as they are.'
+                }
+            />
+        );
+    }
+    const { icon, title, hint } = ENRICHMENT_STATUS_VIEWS[status];
+    return (
+        <TransferCard
+            icon={icon}
+            title={title}
+            subtitle={`${formatProgress(enrichment)} checked. ${hint}`}
+            trailing={
+                <IconButton
+                    icon={isPaused ? 'play' : 'pause'}
+                    label={isPaused ? 'Resume' : 'Pause'}
+                    onPress={() => enrichment.setPaused(!isPaused)}
+                />
+            }
+        >
+            <ProgressBar label="Covers and tracks" progress={getProgressFraction(enrichment)} />
+        </TransferCard>
+    );
+};

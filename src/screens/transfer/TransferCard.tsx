@@ -1,0 +1,32 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, ListRow } from '../../components';
+import { createThemedStyles, SPACING } from '../../theme';
+
+interface TransferCardProps extends ComponentProps<typeof ListRow> {
+    isHighlighted?: boolean;
+    children?: ReactNode;
+}
+
+/** A card with a row as its heading and controls below it. */
+export const TransferCard = ({
+    isHighlighted = false,
+    children,
+    ...rowProps
+}: TransferCardProps): ReactElement => {
+    const styles = useStyles();
+    return (
+        <Card isPadded={false} style={isHighlighted && styles.highlighted}>
+            <ListRow {...rowProps} />
+            {!!children && <View style={styles.controls}>{children}</View>}
+        </Card>
+    );
+};
+
+const useStyles = createThemedStyles((colors) =>
+    StyleSheet.create({
+        highlighted: { borderColor: colors.accent },
+        controls: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+    }),
+);
