@@ -1,5 +1,7 @@
 """The Gatefold server."""
 
+import gc
+
 from apiflask import APIFlask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -25,6 +27,9 @@ from gatefold.web import init_web
 
 # Routes that accept larger bodies raise `request.max_content_length` themselves.
 DEFAULT_MAX_REQUEST_BYTES = MEGABYTE
+# Above the number of containers that a full push allocates. At Python's default, the garbage
+# collector scans them many times per request and finds no cycle.
+GC_ALLOCATION_THRESHOLD = 25_000
 
 
 def create_app(
@@ -33,6 +38,7 @@ def create_app(
     mailer: Mailer | None = None,
 ) -> APIFlask:
     """Create the app. Each omitted argument is built from the environment."""
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     settings = settings or Settings()
     app = APIFlask(__name__, title="Gatefold", version="1.0.0", docs_path=None)
     app.json = ApiJsonProvider(app)

@@ -1,13 +1,14 @@
 """The SQLAlchemy extension and the base class of all models."""
 
 from datetime import datetime
-from typing import Any, ClassVar
+from typing import Any, ClassVar, cast
 
 import orjson
+import psycopg
 from flask import Flask
 from flask_sqlalchemy_lite import SQLAlchemy
 from sqlalchemy import URL, DateTime, MetaData, Text, make_url
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, Session
 
 from gatefold.config import get_settings
 
@@ -32,6 +33,11 @@ class Base(DeclarativeBase):
 def parse_database_url(database_url: str) -> URL:
     """Select the psycopg driver, so that a plain postgresql:// or postgres:// URL works."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def get_driver_connection(session: Session) -> psycopg.Connection:
+    """Return the psycopg connection of the session's transaction, for COPY."""
+    return cast(psycopg.Connection, session.connection().connection.driver_connection)
 
 
 def init_database(app: Flask) -> None:

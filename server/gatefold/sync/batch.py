@@ -1,34 +1,46 @@
-"""The reads and writes of one push, with one statement for each."""
+"""The reads and writes of one push, made in bulk."""
 
+from collections.abc import Iterable
+from operator import itemgetter
 from uuid import UUID
 
 import orjson
-from sqlalchemy import ARRAY, JSON, Text, any_, bindparam, func, literal, literal_column, select
-from sqlalchemy.dialects.postgresql import insert
+from psycopg import sql
+from psycopg.types.json import Json
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Text,
+    any_,
+    delete,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.orm import Session
-from sqlalchemy.sql import Executable
 
 from gatefold.auth.locking import lock_account
 from gatefold.clock import MILLISECOND, UNIX_EPOCH, get_current_time
+from gatefold.database import get_driver_connection
 from gatefold.media.service import mark_covers_referenced
 from gatefold.sync.models import Album
 from gatefold.sync.search_columns import compute_search_columns
 from gatefold.sync.versions import AlbumRow, is_listed
 
-
-def build_upsert_statement() -> Executable:
-    """The rows travel as one JSON parameter, which is far faster than a parameter per value."""
-    table = Album.metadata.tables[Album.__tablename__]
-    column_names = table.columns.keys()
-    rows = func.json_populate_recordset(
-        literal_column(f"NULL::{table.name}"), bindparam("rows", type_=JSON)
-    ).table_valued(*column_names)
-    statement = insert(table).from_select(column_names, select(rows))
-    new_values = {name: statement.excluded[name] for name in column_names}
-    return statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values)
+COLUMN_NAMES = [str(column.name) for column in Album.__table__.columns]
+COPY_STATEMENT = sql.SQL("COPY {} ({}) FROM STDIN").format(
+    sql.Identifier(Album.__tablename__), sql.SQL(", ").join(map(sql.Identifier, COLUMN_NAMES))
+)
 
 
-UPSERT_STATEMENT = build_upsert_statement()
+def insert_rows(session: Session, rows: Iterable[AlbumRow]) -> None:
+    """Insert with COPY, which costs PostgreSQL far less than a multi-row upsert."""
+    get_values = itemgetter(*COLUMN_NAMES)
+    connection = get_driver_connection(session)
+    with connection.cursor() as cursor, cursor.copy(COPY_STATEMENT) as copy:
+        for row in rows:
+            documents = {name: Json(row[name]) for name in ("tracks", "revision_ids")}
+            copy.write_row(get_values(row | documents))
 
 
 class AlbumBatch:
@@ -75,9 +87,12 @@ class AlbumBatch:
         """Execute the buffered writes and return their number."""
         if not self._written_rows:
             return 0
-        self._session.execute(UPSERT_STATEMENT, {"rows": list(self._written_rows.values())})
+        replaced_rows = list(filter(None, map(self._stored_rows.get, self._written_rows)))
+        if replaced_rows:
+            is_replaced = self._match_rows([row["id"] for row in replaced_rows])
+            self._session.connection().execute(delete(Album).where(is_replaced))
+        insert_rows(self._session, self._written_rows.values())
         self._account.album_count = self.album_count
-        replaced_rows = filter(None, map(self._stored_rows.get, self._written_rows))
         cover_keys = {row["custom_cover_key"] for row in replaced_rows} - {None}
         covers = [(self._owner_id, key) for key in cover_keys]
         mark_covers_referenced(self._session, covers, self._now)
@@ -86,11 +101,11 @@ class AlbumBatch:
     def _advance_cursor(self) -> None:
         self._cursor = max(self._now, self._cursor + MILLISECOND)
 
+    def _match_rows(self, album_ids: list[str]) -> ColumnElement[bool]:
+        has_listed_id = Album.id == any_(literal(album_ids, ARRAY(Text)))
+        return (Album.owner_id == self._owner_id) & has_listed_id
+
     def _load_rows(self, album_ids: list[str]) -> dict[str, AlbumRow | None]:
-        statement = select(Album.__table__).where(
-            Album.owner_id == self._owner_id, Album.id == any_(literal(album_ids, ARRAY(Text)))
-        )
-        result = self._session.execute(statement)
-        column_names = [str(name) for name in result.keys()]  # noqa: SIM118
-        rows = {row.id: dict(zip(column_names, row, strict=True)) for row in result}
+        result = self._session.execute(select(Album.__table__).where(self._match_rows(album_ids)))
+        rows = {row.id: dict(zip(COLUMN_NAMES, row, strict=True)) for row in result}
         return {album_id: rows.get(album_id) for album_id in album_ids}
