@@ -1,6 +1,7 @@
 """Prepare a development database and serve the app with its stand-ins."""
 
 import argparse
+import logging
 import signal
 import sys
 from contextlib import ExitStack, suppress
@@ -63,6 +64,7 @@ def run_server(host: str, port: int, is_temporary: bool) -> None:
 
 def main() -> None:
     arguments = parse_arguments()
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
     for signal_number in STOP_SIGNALS:
         signal.signal(signal_number, handle_stop_signal)
     try:

@@ -54,6 +54,7 @@ def init_database(app: Flask) -> None:
             "connect_args": {
                 "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
                 "options": "-c timezone=UTC",
+                "application_name": "gatefold",
             },
         }
     }

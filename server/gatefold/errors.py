@@ -58,7 +58,7 @@ def build_validation_error(messages_by_field: Mapping[str, list[str]]) -> ApiErr
         field: [clarify_validation_message(message) for message in messages]
         for field, messages in list(messages_by_field.items())[:MAX_REPORTED_FIELDS]
     }
-    summary = "; ".join(f"{field}: {messages[0]}" for field, messages in fields.items())
+    summary = "; ".join(f"{field}: {messages[0].rstrip('.')}" for field, messages in fields.items())
     return ApiError(422, "validation_failed", summary, fields)
 
 

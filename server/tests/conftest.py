@@ -20,6 +20,7 @@ from gatefold.config import Settings
 from gatefold.database import Base, db, parse_database_url
 from gatefold.sync.models import SyncEpoch
 from tests.api_client import PASSWORD, ApiClient
+from tests.processes import ProcessGroup
 
 # One iteration, because the default cost would dominate the run time of the suite.
 PASSWORD_HASH = generate_password_hash(PASSWORD, method="pbkdf2:sha256:1")
@@ -117,3 +118,16 @@ def create_client(app, session):
 @pytest.fixture
 def client(create_client):
     return create_client()
+
+
+@pytest.fixture
+def second_device(client, create_client):
+    """A client with its own token for the account of `client`."""
+    return create_client(client.email)
+
+
+@pytest.fixture(scope="module")
+def process_group(database_url, tmp_path_factory):
+    """Starts production processes on the test database, and stops them after the module."""
+    with ProcessGroup(database_url, tmp_path_factory.mktemp("media")) as group:
+        yield group

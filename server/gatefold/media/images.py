@@ -3,7 +3,7 @@
 from contextlib import suppress
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from gatefold.errors import ApiError
 
@@ -11,8 +11,28 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_MEGAPIXELS = 25
 # JPEG's own limit. Pillow's memory use also grows with the number of rows.
 MAX_SIDE_PIXELS = 65_500
-COVER_SIZE = (1200, 1200)
+COVER_SIDE_PIXELS = 1200
 JPEG_QUALITY = 85
+# `ImageOps.exif_transpose` also rewrites the EXIF block, and fails on any malformed tag in it.
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+
+
+def get_transposition(image: Image.Image) -> Image.Transpose | None:
+    return TRANSPOSITIONS_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+
+
+def scale_down_image(image: Image.Image) -> Image.Image:
+    scale = min(COVER_SIDE_PIXELS / max(image.size), 1)
+    width, height = (max(round(side * scale), 1) for side in image.size)
+    return image.resize((width, height), Image.Resampling.LANCZOS, reducing_gap=2)
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:
@@ -38,17 +58,17 @@ def decode_cover(content: bytes) -> Image.Image:
         pixel_count = image.width * image.height
         if pixel_count > MAX_MEGAPIXELS * 1_000_000 or max(image.size) > MAX_SIDE_PIXELS:
             raise Image.DecompressionBombError
-        image.draft("RGB", COVER_SIZE)
-        ImageOps.exif_transpose(image, in_place=True)
-        cover = convert_to_rgb(image)
-        cover.thumbnail(COVER_SIZE, Image.Resampling.LANCZOS)
+        image.draft("RGB", (COVER_SIDE_PIXELS, COVER_SIDE_PIXELS))
+        cover = scale_down_image(convert_to_rgb(image))
+        if (transposition := get_transposition(image)) is not None:
+            cover = cover.transpose(transposition)
         if icc_profile := image.info.get("icc_profile"):
             apply_color_profile(cover, icc_profile)
         return cover
 
 
 def convert_to_cover(content: bytes) -> bytes:
-    """Return `content` as an upright JPEG that fits COVER_SIZE and has no metadata."""
+    """Return `content` as an upright JPEG of at most COVER_SIDE_PIXELS, without metadata."""
     try:
         cover = decode_cover(content)
     except UnidentifiedImageError as error:
@@ -60,7 +80,7 @@ def convert_to_cover(content: bytes) -> bytes:
             f"or {MAX_SIDE_PIXELS:,} pixels a side."
         )
         raise ApiError(413, "image_too_large", message) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:  # Pillow's decoders raise many exception types on malformed data.
         raise ApiError(422, "invalid_image", "The image is damaged or incomplete.") from error
     cover.info.clear()
     output = BytesIO()
