@@ -3,7 +3,8 @@
 from dataclasses import asdict
 from datetime import timedelta
 
-from flask import Blueprint, abort, request
+from apiflask import APIBlueprint
+from flask import abort, request
 
 from dev.server.mailers import RecordingMailer
 from gatefold.auth.service import normalize_email
@@ -13,8 +14,8 @@ from gatefold.sync.epoch import get_sync_epoch, rotate_sync_epoch
 from gatefold.sync.purge import purge_expired_data
 
 
-def create_dev_blueprint(mailer: RecordingMailer) -> Blueprint:
-    blueprint = Blueprint("dev", __name__, url_prefix="/dev")
+def create_dev_blueprint(mailer: RecordingMailer) -> APIBlueprint:
+    blueprint = APIBlueprint("dev", __name__, url_prefix="/dev", enable_openapi=False)
 
     @blueprint.before_request
     def require_loopback() -> None:
