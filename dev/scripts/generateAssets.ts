@@ -4,6 +4,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 
 import { COLORS } from '../../src/theme/colors';
+import { findChromiumPath } from './chromium';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets');
 const { accent, background, gradientTop, onAccent } = COLORS.dark;
@@ -71,7 +72,7 @@ const ASSETS = [
 ];
 
 const generateAssets = async (): Promise<void> => {
-    const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+    const browser = await chromium.launch({ executablePath: findChromiumPath() });
     const page = await browser.newPage();
     for (const { fileName, size, html } of ASSETS) {
         await page.setViewportSize({ width: size, height: size });

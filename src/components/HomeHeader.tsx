@@ -9,6 +9,8 @@ import { HelpButton } from './HelpButton';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+export const HOME_HEADER_HEIGHT = 76;
+
 const COMPACT_WINDOW_WIDTH = 350;
 const SUBTITLE_HIT_SLOP = { top: 13, bottom: 13, left: 20, right: 20 };
 
@@ -82,7 +84,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.sm,
-        minHeight: 76,
+        minHeight: HOME_HEADER_HEIGHT,
         paddingHorizontal: SPACING.screen,
     },
     text: { flex: 1, paddingVertical: SPACING.md },

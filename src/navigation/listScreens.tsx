@@ -1,4 +1,10 @@
+import { FilteredAlbumsScreen } from '../screens/albumList/FilteredAlbumsScreen';
+import { RecentlyDeletedScreen } from '../screens/albumList/RecentlyDeletedScreen';
 import { RootStack } from './RootStack';
 
-// PLACEHOLDER
-export const listScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const listScreens = (
+    <RootStack.Group>
+        <RootStack.Screen name="FilteredAlbums" component={FilteredAlbumsScreen} />
+        <RootStack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+    </RootStack.Group>
+);

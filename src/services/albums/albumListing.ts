@@ -1,20 +1,14 @@
 import type { Album } from '../../types/album';
+import { buildDetailText, buildNameText } from '../../utils/albumSearch';
 import { normalizeBarcode } from '../../utils/barcode';
 import { getTotalTime } from '../../utils/duration';
-import { getCompactKey, getNameKey, normalizeText } from '../../utils/text';
+import { getNameKey, normalizeText } from '../../utils/text';
 import type { albumListings } from '../database/schema/albumListings';
 
-const buildSearchText = (album: Album): string => {
-    const values = [
-        album.label,
-        album.catalogNumber,
-        album.catalogNumber && getCompactKey(album.catalogNumber),
-        album.barcode,
-        album.storageLocation,
-        album.notes,
-        ...album.tracks.map((track) => track.title),
-    ];
-    return [album.artist, album.title, values.join(' ')].map(normalizeText).join(' ');
+const buildSearchColumns = (album: Album): { nameText: string; searchText: string } => {
+    const nameText = buildNameText(album);
+    const trackTitles = album.tracks.map((track) => track.title);
+    return { nameText, searchText: `${nameText} ${buildDetailText({ ...album, trackTitles })}` };
 };
 
 export const buildAlbumListing = (album: Album): typeof albumListings.$inferSelect => ({
@@ -34,5 +28,5 @@ export const buildAlbumListing = (album: Album): typeof albumListings.$inferSele
     purchasePrice: album.purchasePrice,
     currency: album.currency,
     totalSeconds: getTotalTime(album.tracks).totalSeconds,
-    searchText: buildSearchText(album),
+    ...buildSearchColumns(album),
 });

@@ -15,12 +15,13 @@ CREATE TABLE `album_listings` (
 	`purchase_price` text,
 	`currency` text NOT NULL,
 	`total_seconds` integer NOT NULL,
+	`name_text` text NOT NULL,
 	`search_text` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `album_listings_artist` ON `album_listings` (`list`,`artist_key`);--> statement-breakpoint
-CREATE INDEX `album_listings_title` ON `album_listings` (`list`,`title_key`);--> statement-breakpoint
-CREATE INDEX `album_listings_year` ON `album_listings` (`list`,`release_year`);--> statement-breakpoint
+CREATE INDEX `album_listings_artist` ON `album_listings` (`list`,`artist_key`,`release_year`,`title_key`,`format`);--> statement-breakpoint
+CREATE INDEX `album_listings_title` ON `album_listings` (`list`,`title_key`,`artist_key`,`format`);--> statement-breakpoint
+CREATE INDEX `album_listings_year` ON `album_listings` (`list`,`release_year`,`artist_key`);--> statement-breakpoint
 CREATE INDEX `album_listings_added_at` ON `album_listings` (`list`,`added_at`);--> statement-breakpoint
 CREATE INDEX `album_listings_barcode` ON `album_listings` (`barcode`);--> statement-breakpoint
 CREATE TABLE `albums` (

@@ -26,12 +26,21 @@ export const albumListings = sqliteTable(
         purchasePrice: text('purchase_price'),
         currency: text('currency').notNull(),
         totalSeconds: integer('total_seconds').notNull(),
+        /** The normalized artist and title. `searchText` appends the other searched fields. */
+        nameText: text('name_text').notNull(),
         searchText: text('search_text').notNull(),
     },
+    // The trailing columns let a list skip to an offset, and count a format, from the index alone.
     (table) => [
-        index('album_listings_artist').on(table.list, table.artistKey),
-        index('album_listings_title').on(table.list, table.titleKey),
-        index('album_listings_year').on(table.list, table.releaseYear),
+        index('album_listings_artist').on(
+            table.list,
+            table.artistKey,
+            table.releaseYear,
+            table.titleKey,
+            table.format,
+        ),
+        index('album_listings_title').on(table.list, table.titleKey, table.artistKey, table.format),
+        index('album_listings_year').on(table.list, table.releaseYear, table.artistKey),
         index('album_listings_added_at').on(table.list, table.addedAt),
         index('album_listings_barcode').on(table.barcode),
     ],

@@ -1,0 +1,96 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import {
+    countMatchingAlbums,
+    findLetterOffset,
+    readAlbumListItems,
+} from '../services/albums/albumListQueries';
+import type { AlbumCounts } from '../types/album';
+import type { AlbumListItem, AlbumListQuery } from '../types/albumList';
+import { useAlbumQuery } from './useAlbumQuery';
+import { useRuntime } from './useRuntime';
+
+/** The albums from index `offset` onward that are held in memory. */
+export interface AlbumRange {
+    query: AlbumListQuery;
+    offset: number;
+    items: AlbumListItem[];
+    isLast: boolean;
+}
+
+export interface AlbumWindow {
+    /** Undefined until the first read ends. It keeps the previous result during later reads. */
+    range: AlbumRange | undefined;
+    error: Error | null;
+    itemCount: number;
+    /** During a search, the matches in each list. */
+    searchCounts: AlbumCounts | undefined;
+    setVisibleIndex(index: number): void;
+    findLetterIndex(letter: string): Promise<number>;
+    retry(): void;
+}
+
+const getItemCount = (
+    { query, offset, items, isLast }: AlbumRange,
+    counts: AlbumCounts = { collection: 0, wishlist: 0 },
+): number => {
+    const { list } = query.filter;
+    const matchCount = list ? counts[list] : counts.collection + counts.wishlist;
+    const endIndex = offset + items.length;
+    if (items.length === 0) {
+        return Math.min(matchCount, offset);
+    }
+    return isLast ? endIndex : Math.max(matchCount, endIndex);
+};
+
+/**
+ * Reads the page of albums at the visible index and one page on either side, so that memory use
+ * does not depend on the size of the list. `query` must be memoized: a new one starts at index 0.
+ */
+export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWindow => {
+    const { executor } = useRuntime().database;
+    const [position, setPosition] = useState({ query, pageSize, pageIndex: 0 });
+    const pageIndex =
+        position.query === query && position.pageSize === pageSize ? position.pageIndex : 0;
+    const offset = Math.max(pageIndex - 1, 0) * pageSize;
+    const limit = (pageIndex + 2) * pageSize - offset;
+
+    const rangeResult = useAlbumQuery(
+        ['listRange', query, offset, limit],
+        async (): Promise<AlbumRange> => {
+            const items = await readAlbumListItems(executor, query, { offset, limit });
+            return { query, offset, items, isLast: items.length < limit };
+        },
+        { placeholderData: keepPreviousData, gcTime: 0 },
+    );
+    const range = rangeResult.data;
+
+    // Counting visits every match, so it waits until the rows are on screen.
+    const { data: counts } = useAlbumQuery(
+        ['listCounts', query.filter, query.searchText],
+        async () => ({
+            ...(await countMatchingAlbums(executor, query)),
+            isSearch: query.searchText !== '',
+        }),
+        {
+            enabled: rangeResult.isSuccess && !rangeResult.isPlaceholderData,
+            placeholderData: keepPreviousData,
+        },
+    );
+
+    return {
+        range,
+        error: rangeResult.error,
+        itemCount: range ? getItemCount(range, counts) : 0,
+        searchCounts: range?.query.searchText && counts?.isSearch ? counts : undefined,
+        setVisibleIndex(index) {
+            const visiblePageIndex = Math.floor(Math.max(index, 0) / pageSize);
+            if (visiblePageIndex !== pageIndex) {
+                setPosition({ query, pageSize, pageIndex: visiblePageIndex });
+            }
+        },
+        findLetterIndex: (letter) => findLetterOffset(executor, query, letter),
+        retry: () => rangeResult.refetch(),
+    };
+};

@@ -1,0 +1,43 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AlbumRow, AppText } from '../../components';
+import { FORMAT_LABELS } from '../../utils/labels';
+import { type AlbumCellProps, getAnnotations, getPressableProps } from './albumCell';
+import { Annotations } from './Annotations';
+import { SelectionMark } from './SelectionMark';
+
+export const AlbumListRow = memo(function AlbumListRow(props: AlbumCellProps): ReactElement {
+    const { item, isSelected } = props;
+    const annotations = getAnnotations(props);
+    const trailing = (
+        <>
+            <View style={styles.details}>
+                <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+                    {FORMAT_LABELS[item.format]}
+                </AppText>
+                {item.releaseYear !== null && (
+                    <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+                        {item.releaseYear}
+                    </AppText>
+                )}
+            </View>
+            {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+        </>
+    );
+    return (
+        <AlbumRow
+            {...getPressableProps(props, annotations)}
+            album={item}
+            format={item.format}
+            lines={[item.artist]}
+            trailing={trailing}
+        >
+            <Annotations annotations={annotations} />
+        </AlbumRow>
+    );
+});
+
+const styles = StyleSheet.create({
+    details: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FormatFilter, IconButton, SearchField } from '../../components';
+import { SPACING } from '../../theme';
+import { SortControl } from './SortControl';
+import type { AlbumBrowserState } from './useAlbumBrowser';
+
+interface AlbumToolbarProps {
+    browser: AlbumBrowserState;
+}
+
+export const AlbumToolbar = ({ browser }: AlbumToolbarProps): ReactElement => {
+    const { preferences, updatePreferences } = browser;
+    const isGrid = preferences.layout === 'grid';
+    return (
+        <View style={styles.toolbar}>
+            <View style={styles.row}>
+                <SearchField
+                    placeholder="Search your albums"
+                    value={browser.searchText}
+                    onChangeText={browser.setSearchText}
+                    style={styles.searchField}
+                />
+                <IconButton
+                    variant="surface"
+                    size={48}
+                    icon={isGrid ? 'list' : 'grid-outline'}
+                    label={isGrid ? 'Show as list' : 'Show as grid'}
+                    onPress={() => updatePreferences({ layout: isGrid ? 'list' : 'grid' })}
+                />
+            </View>
+            <View style={styles.chips}>
+                {!browser.filter.format && (
+                    <FormatFilter value={browser.format} onChange={browser.setFormat} />
+                )}
+                <SortControl sort={preferences} onChange={updatePreferences} />
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    toolbar: { gap: 6, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.xs },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    searchField: { flex: 1 },
+    chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

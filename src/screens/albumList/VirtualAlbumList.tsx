@@ -1,0 +1,133 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type RefObject, useCallback, useEffect, useMemo } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { SkeletonRow } from '../../components';
+import type { AlbumSelection } from '../../hooks/useAlbumSelection';
+import type { AlbumRange, AlbumWindow } from '../../hooks/useAlbumWindow';
+import { useFeedback } from '../../hooks/useFeedback';
+import { SPACING } from '../../theme';
+import { AlbumListRow } from './AlbumListRow';
+import { AlbumTile, SkeletonTile } from './AlbumTile';
+import { ALPHABET_INDEX_WIDTH, AlphabetIndex } from './AlphabetIndex';
+import type { ColumnLayout } from './useColumnLayout';
+
+const MIN_INDEXED_ITEM_COUNT = 10;
+const POSITION_MAINTENANCE = { disabled: true };
+
+export type AlbumListHandle = FlashListRef<number>;
+
+interface VirtualAlbumListProps {
+    listRef: RefObject<AlbumListHandle | null>;
+    albumWindow: AlbumWindow;
+    range: AlbumRange;
+    columnLayout: ColumnLayout;
+    selection: AlbumSelection;
+    bottomInset: number;
+}
+
+/** A list with one cell per matching album. Cells outside `range` are skeletons. */
+export const VirtualAlbumList = ({
+    listRef,
+    albumWindow,
+    range,
+    columnLayout,
+    selection,
+    bottomInset,
+}: VirtualAlbumListProps): ReactElement => {
+    const navigation = useNavigation();
+    const isFocused = useIsFocused();
+    const { showError } = useFeedback();
+    const { itemCount, setVisibleIndex, findLetterIndex } = albumWindow;
+    const { isGrid, listWidth, columnCount, gap } = columnLayout;
+    const { selectedIds, toggleAlbum } = selection;
+    const { filter, searchText, sortKey, sortDirection } = range.query;
+
+    const hasAlphabetIndex =
+        (sortKey === 'artist' || sortKey === 'title') &&
+        !searchText &&
+        itemCount >= MIN_INDEXED_ITEM_COUNT;
+    const paddingLeft = SPACING.screen - gap / 2;
+    const paddingRight = (hasAlphabetIndex ? ALPHABET_INDEX_WIDTH : SPACING.screen) - gap / 2;
+    const cellWidth = (listWidth - paddingLeft - paddingRight) / columnCount - gap;
+    const indices = useMemo(() => [...Array(itemCount).keys()], [itemCount]);
+
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [listRef, filter.format, searchText, sortKey, sortDirection]);
+
+    const openAlbum = useCallback(
+        (albumId: string) => navigation.navigate('AlbumDetail', { albumId }),
+        [navigation],
+    );
+
+    const renderItem = useCallback<ListRenderItem<number>>(
+        ({ index }) => {
+            const item = range.items[index - range.offset];
+            const Cell = isGrid ? AlbumTile : AlbumListRow;
+            const Placeholder = isGrid ? SkeletonTile : SkeletonRow;
+            return (
+                <View style={{ paddingHorizontal: gap / 2 }}>
+                    {item ? (
+                        <Cell
+                            item={item}
+                            width={cellWidth}
+                            searchText={item.searchDetails ? range.query.searchText : ''}
+                            marksWishes={!range.query.filter.list}
+                            isSelected={selectedIds.size > 0 ? selectedIds.has(item.id) : undefined}
+                            onOpen={openAlbum}
+                            onToggle={toggleAlbum}
+                        />
+                    ) : (
+                        <Placeholder width={cellWidth} />
+                    )}
+                </View>
+            );
+        },
+        [range, isGrid, gap, cellWidth, selectedIds, openAlbum, toggleAlbum],
+    );
+
+    const reportVisibleIndex = (): void =>
+        setVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0);
+
+    const scrollToLetter = async (letter: string): Promise<void> => {
+        const index = Math.min(await findLetterIndex(letter), itemCount - 1);
+        setVisibleIndex(index);
+        await listRef.current?.scrollToIndex({ index, animated: false });
+    };
+
+    return (
+        <View style={styles.container}>
+            <FlashList
+                // Cell heights that were measured in one layout do not apply to another.
+                key={`${isGrid}-${columnCount}`}
+                ref={listRef}
+                testID="album-list"
+                data={indices}
+                renderItem={renderItem}
+                numColumns={columnCount}
+                // iOS ignores the status bar tap when several scroll views accept it.
+                scrollsToTop={isFocused}
+                maintainVisibleContentPosition={POSITION_MAINTENANCE}
+                onScrollBeginDrag={() => Keyboard.dismiss()}
+                keyboardShouldPersistTaps="handled"
+                showsVerticalScrollIndicator={!hasAlphabetIndex}
+                onLoad={reportVisibleIndex}
+                onScroll={reportVisibleIndex}
+                contentContainerStyle={{ paddingLeft, paddingRight, paddingBottom: bottomInset }}
+            />
+            {hasAlphabetIndex && (
+                <AlphabetIndex
+                    isDescending={sortDirection === 'descending'}
+                    bottomInset={bottomInset}
+                    onSelect={(letter) => scrollToLetter(letter).catch(showError)}
+                />
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    container: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import type { Album } from './album';
+import type { AlbumFilter } from './albumFilter';
+import type { ListPreferences } from './settings';
+
+/** Selects the live albums that pass `filter` and contain every word of `searchText`. */
+export interface AlbumCriteria {
+    filter: AlbumFilter;
+    searchText: string;
+}
+
+export type AlbumSort = Pick<ListPreferences, 'sortKey' | 'sortDirection'>;
+
+export interface AlbumListQuery extends AlbumCriteria, AlbumSort {}
+
+/** The searched values that a row does not otherwise show. */
+export interface SearchDetails extends Pick<
+    Album,
+    'label' | 'catalogNumber' | 'barcode' | 'storageLocation' | 'notes'
+> {
+    trackTitles: string[];
+}
+
+/** One row or tile of an album list. */
+export interface AlbumListItem extends Pick<
+    Album,
+    | 'id'
+    | 'list'
+    | 'format'
+    | 'artist'
+    | 'title'
+    | 'releaseYear'
+    | 'coverUrl'
+    | 'customCoverKey'
+    | 'maxPrice'
+    | 'currency'
+> {
+    hasConflict: boolean;
+    /** Set when a search matched more than the artist and title. */
+    searchDetails: SearchDetails | null;
+}
+
+/** `searchText` starts a search in that tab. */
+export type AlbumListRoutes = Record<
+    'Collection' | 'WishList',
+    { searchText?: string } | undefined
+>;
