@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import { Icon } from '../components';
 import { AlbumListScreen } from '../screens/albumList/AlbumListScreen';
+import { StatsScreen } from '../screens/stats/StatsScreen';
 import type { HomeTabRoutes } from '../types/navigation';
 import { FloatingTabBar } from './FloatingTabBar';
 
@@ -48,6 +49,11 @@ export const HomeTabNavigator = (): ReactElement => (
             name="WishList"
             component={AlbumListScreen}
             options={createTabOptions('Wish List', 'heart')}
+        />
+        <Tab.Screen
+            name="Stats"
+            component={StatsScreen}
+            options={createTabOptions('Stats', 'stats-chart')}
         />
     </Tab.Navigator>
 );
