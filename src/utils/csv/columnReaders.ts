@@ -1,7 +1,7 @@
 import type { CsvColumn, CsvField, CsvOptions, CsvRow, CsvTable } from '../../types/csvImport';
 import { MAX_RATING } from '../limits';
 import { type CellContext, parseCell, type ParsedCell } from './cellParsers';
-import { FIELD_LABELS, findHeaderTarget } from './headerAliases';
+import { FIELD_LABELS, findHeaderTarget, getHeaderKey } from './headerAliases';
 import { detectDecimalSeparator, parseHeaderCurrency } from './priceValues';
 import { SOURCE_CONVENTIONS, type SourceConventions } from './sources';
 import { detectDateOrder, getFieldValues } from './table';
@@ -35,6 +35,14 @@ const READ_ORDER: CsvField[] = [
 
 const getReadIndex = (column: MappedColumn): number =>
     isNotesColumn(column) ? -1 : READ_ORDER.indexOf(column.target);
+
+const hasFieldName = (column: MappedColumn): boolean =>
+    getHeaderKey(column.header) === getHeaderKey(FIELD_LABELS[column.target]);
+
+/** Of two columns for one field, "Genre" precedes its alias "Style". */
+const compareColumns = (first: MappedColumn, second: MappedColumn): number =>
+    getReadIndex(first) - getReadIndex(second) ||
+    Number(hasFieldName(second)) - Number(hasFieldName(first));
 
 const getNotePrefix = (column: MappedColumn, conventions: SourceConventions): string => {
     if (column.target !== 'notes') {
@@ -82,8 +90,5 @@ export const createColumnReaders = (table: CsvTable, options: CsvOptions): Colum
         };
     };
 
-    return table.columns
-        .filter(isMapped)
-        .sort((first, second) => getReadIndex(first) - getReadIndex(second))
-        .map(createReader);
+    return table.columns.filter(isMapped).sort(compareColumns).map(createReader);
 };
