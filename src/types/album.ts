@@ -109,3 +109,6 @@ export type AlbumCounts = Record<AlbumList, number>;
 export interface DeletedAlbum extends Pick<Album, 'id' | 'list' | 'format'>, CoverSource {
     deletedAt: string;
 }
+
+/** The fields for which a form suggests the values already in use. */
+export type SuggestedField = 'genre' | 'purchaseStore' | 'storageLocation';

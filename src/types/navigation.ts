@@ -8,8 +8,8 @@ import type { AlbumFilter } from './albumFilter';
 import type { TransferRoutes } from './transferRoutes';
 
 export type HomeTabRoutes = {
-    Collection: undefined;
-    WishList: undefined;
+    Collection: { searchText?: string } | undefined;
+    WishList: { searchText?: string } | undefined;
     Stats: undefined;
 };
 

@@ -35,3 +35,9 @@ export const formatPrice = (price: string, currency: string): string =>
         currency,
         maximumFractionDigits: 3,
     }).format(Number(price));
+
+/** Returns the text that a price input shows for the stored `price`. */
+export const formatPriceInput = (
+    price: string | null,
+    decimalSeparator: DecimalSeparator,
+): string => price?.replace('.', decimalSeparator) ?? '';

@@ -47,3 +47,7 @@ export const hashText = (text: string): number => {
     }
     return hash >>> 0;
 };
+
+/** Removes NUL and lone surrogates, which PostgreSQL rejects. */
+export const removeUnstorableCharacters = (text: string): string =>
+    text.replace(/[\0\p{Surrogate}]/gu, '');

@@ -48,7 +48,7 @@ export const createAlbumWriter = ({
         return albums;
     };
 
-    // Every local write that makes an album live goes through this function.
+    // Every way of adding or restoring an album goes through this function.
     const insertWithinLimit: AlbumWriter['insertWithinLimit'] = async (albums, onProgress) =>
         storeAlbums(albums.slice(0, await countAvailableSlots(transaction)), onProgress);
 
