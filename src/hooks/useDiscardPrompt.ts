@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { useFeedback } from './useFeedback';
 
-export const useConfirmDiscard = (): (() => Promise<boolean>) => {
+export const useConfirmDiscard = (): (() => Promise<boolean | null>) => {
     const { requestConfirmation } = useFeedback();
     return () =>
         requestConfirmation({

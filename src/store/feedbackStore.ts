@@ -7,15 +7,15 @@ export interface FeedbackActions {
     showToast(request: ToastRequest): void;
     /** Logs `error` and explains it in a toast. */
     showError(error: unknown): void;
-    /** Opens the dialog and resolves with whether the user confirmed. */
-    requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
+    /** Opens the dialog and resolves with whether the user confirmed, or null if it was dismissed. */
+    requestConfirmation(request: ConfirmationRequest): Promise<boolean | null>;
 }
 
 export interface FeedbackState extends FeedbackActions {
     toast: (ToastRequest & { id: number }) | null;
-    confirmation: (ConfirmationRequest & { resolve(isConfirmed: boolean): void }) | null;
+    confirmation: (ConfirmationRequest & { resolve(isConfirmed: boolean | null): void }) | null;
     dismissToast(): void;
-    answerConfirmation(isConfirmed: boolean): void;
+    answerConfirmation(isConfirmed: boolean | null): void;
 }
 
 export const createFeedbackStore = (): StoreApi<FeedbackState> => {
@@ -34,7 +34,7 @@ export const createFeedbackStore = (): StoreApi<FeedbackState> => {
         },
         dismissToast: () => set({ toast: null }),
         requestConfirmation(request) {
-            get().confirmation?.resolve(false);
+            get().confirmation?.resolve(null);
             return new Promise((resolve) => set({ confirmation: { ...request, resolve } }));
         },
         answerConfirmation(isConfirmed) {

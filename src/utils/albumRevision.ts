@@ -1,6 +1,6 @@
 import type { Album, AlbumChanges, AlbumDraft, Track, TrackDraft } from '../types/album';
 
-const MAX_REVISION_COUNT = 20;
+export const MAX_REVISION_COUNT = 20;
 
 export interface RevisionContext {
     currentTime: number;

@@ -21,7 +21,7 @@ import { AlbumUnavailable } from './AlbumUnavailable';
 /** Magnifies the point between the fingers during a pinch, and springs back after it. */
 const ZoomableCover = ({ album, size }: { album: CoverSource; size: number }): ReactElement => {
     const scale = useSharedValue(1);
-    const origin = useSharedValue([0, 0, 0]);
+    const origin = useSharedValue<[number, number, number]>([0, 0, 0]);
     const pinchGesture = usePinchGesture({
         onUpdate: (event) => {
             scale.set(Math.max(1, event.scale));
