@@ -73,3 +73,13 @@ CREATE TABLE `app_state` (
 CREATE TABLE `enrichment_queue` (
 	`album_id` text PRIMARY KEY NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `scan_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`barcode` text NOT NULL,
+	`list` text NOT NULL,
+	`pressings` text,
+	`pressing_index` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `scan_items_barcode_unique` ON `scan_items` (`barcode`);

@@ -1,0 +1,90 @@
+import type { Album } from '../types/album';
+import type { ConfirmationRequest } from '../types/feedback';
+import type { Addition } from '../types/scanQueue';
+import { formatCount, LIST_LABELS } from './labels';
+import { findDuplicate, findMovableWish } from './ownership';
+import {
+    describeDuplicate,
+    describeMatch,
+    DUPLICATE_TITLES,
+    LISTED_TITLES,
+} from './ownershipLabels';
+
+/** An addition and the stored album that the user must decide about. */
+export interface AdditionMatch {
+    addition: Addition;
+    album: Album;
+}
+
+export interface AdditionPlan {
+    duplicates: AdditionMatch[];
+    wishes: AdditionMatch[];
+}
+
+const MAX_LISTED_TITLE_COUNT = 3;
+
+/** `matchLists[index]` holds the stored albums that match `additions[index]`. */
+export const planAdditions = (additions: Addition[], matchLists: Album[][]): AdditionPlan => {
+    const plan: AdditionPlan = { duplicates: [], wishes: [] };
+    const assignedWishIds = new Set<string>();
+    additions.forEach((addition, index) => {
+        const matches = (matchLists[index] ?? []).filter(({ id }) => !assignedWishIds.has(id));
+        const duplicate = findDuplicate(addition.draft, matches);
+        const wish = findMovableWish(addition.draft, matches);
+        if (duplicate) {
+            plan.duplicates.push({ addition, album: duplicate });
+        }
+        if (wish) {
+            plan.wishes.push({ addition, album: wish });
+            assignedWishIds.add(wish.id);
+        }
+    });
+    return plan;
+};
+
+const listTitles = (matches: AdditionMatch[]): string => {
+    const titles = matches.slice(0, MAX_LISTED_TITLE_COUNT).map(({ album }) => `“${album.title}”`);
+    const omittedCount = matches.length - titles.length;
+    return titles.join(', ') + (omittedCount > 0 ? ` and ${omittedCount} more` : '');
+};
+
+export const buildDuplicateRequest = (duplicates: AdditionMatch[]): ConfirmationRequest => {
+    const [first] = duplicates;
+    return first && duplicates.length === 1
+        ? {
+              title: DUPLICATE_TITLES[first.album.list],
+              message: `${listTitles(duplicates)}\n${describeDuplicate(first.album, first.addition.draft)}`,
+              confirmLabel: 'Add Anyway',
+          }
+        : {
+              title: `${duplicates.length} albums are already in your lists`,
+              message: listTitles(duplicates),
+              confirmLabel: 'Add Anyway',
+          };
+};
+
+export const buildWishRequest = (wishes: AdditionMatch[]): ConfirmationRequest => {
+    const [first] = wishes;
+    return {
+        ...(first && wishes.length === 1
+            ? {
+                  title: LISTED_TITLES.wishlist,
+                  message: `${listTitles(wishes)} (${describeMatch(first.album, first.addition.draft)}) can become this copy and keep your notes.`,
+              }
+            : {
+                  title: `${wishes.length} albums are on your Wish List`,
+                  message: `${listTitles(wishes)} can become these copies and keep your notes.`,
+              }),
+        confirmLabel: 'Move to Collection',
+        cancelLabel: 'Keep Both',
+    };
+};
+
+/** Returns the toast for `savedAlbums`, of which `movedCount` were wishes. */
+export const describeSavedAlbums = (savedAlbums: Album[], movedCount: number): string => {
+    const listLabels = [...new Set(savedAlbums.map(({ list }) => LIST_LABELS[list]))].join(' and ');
+    if (savedAlbums.length === 1) {
+        return `${movedCount === 1 ? 'Moved' : 'Added'} to ${listLabels}`;
+    }
+    return `${formatCount(savedAlbums.length, 'album')} added to ${listLabels}`;
+};
