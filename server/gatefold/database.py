@@ -1,5 +1,7 @@
 """The SQLAlchemy extension and the base class of all models."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from typing import Any, ClassVar, cast
 
@@ -7,12 +9,15 @@ import orjson
 import psycopg
 from flask import Flask
 from flask_sqlalchemy_lite import SQLAlchemy
+from psycopg.sql import Composed
 from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from gatefold.config import get_settings
 
 CONNECTION_TIMEOUT_SECONDS = 5
+UNACKNOWLEDGED_DATA_TIMEOUT_MILLISECONDS = 30_000
 
 db = SQLAlchemy(session_options={"expire_on_commit": False})
 
@@ -35,9 +40,18 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def get_driver_connection(session: Session) -> psycopg.Connection:
-    """Return the psycopg connection of the session's transaction, for COPY."""
-    return cast(psycopg.Connection, session.connection().connection.driver_connection)
+@contextmanager
+def open_copy(session: Session, statement: Composed) -> Iterator[psycopg.Copy]:
+    """Run a COPY statement in the session's transaction."""
+    connection = session.connection()
+    driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
+    try:
+        with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
+            yield copy
+    except psycopg.OperationalError as error:
+        # SQLAlchemy cannot see a disconnect that happens outside its own calls.
+        connection.invalidate()
+        raise OperationalError(None, None, error) from error
 
 
 def init_database(app: Flask) -> None:
@@ -53,6 +67,7 @@ def init_database(app: Flask) -> None:
             "json_deserializer": orjson.loads,
             "connect_args": {
                 "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
+                "tcp_user_timeout": UNACKNOWLEDGED_DATA_TIMEOUT_MILLISECONDS,
                 "options": "-c timezone=UTC",
                 "application_name": "gatefold",
             },

@@ -3,7 +3,6 @@
 from collections.abc import Mapping
 from typing import NotRequired
 
-import psycopg
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify, request
 from kombu.exceptions import OperationalError as BrokerError
@@ -100,5 +99,5 @@ def init_errors(app: APIFlask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPError, handle_validation_error)
     app.register_error_handler(HTTPException, handle_http_exception)
-    for error_class in (OperationalError, psycopg.OperationalError, PoolTimeoutError, BrokerError):
+    for error_class in (OperationalError, PoolTimeoutError, BrokerError):
         app.register_error_handler(error_class, handle_outage)

@@ -5,8 +5,9 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
+from socketio import RedisManager
 
-from gatefold.config import get_settings
+from gatefold.config import REDIS_TIMEOUT_OPTIONS, get_settings
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
 
@@ -49,7 +50,12 @@ def init_live_updates(app: Flask) -> None:
         "max_http_buffer_size": MAX_SOCKET_MESSAGE_BYTES,
         "transports": ["websocket"],
         "cors_allowed_origins": settings.socket_allowed_origin,
-        "message_queue": settings.redis_url,
-        "channel": f"{settings.redis_key_prefix}:socketio",
     }
+    if settings.redis_url:
+        # The manager logs a failed publish and does not raise, so requests outlive an outage.
+        options["client_manager"] = RedisManager(
+            settings.redis_url,
+            channel=f"{settings.redis_key_prefix}:socketio",
+            redis_options=REDIS_TIMEOUT_OPTIONS,
+        )
     SocketIO(app, **options)

@@ -15,9 +15,12 @@ class ApiClient(FlaskClient):
         self.token = token
         self.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
 
+    def post_albums(self, albums):
+        return self.post("/sync/push", json={"albums": albums})
+
     def push_albums(self, albums):
         """Push `albums` and return the result of each."""
-        response = self.post("/sync/push", json={"albums": albums})
+        response = self.post_albums(albums)
         assert response.status_code == 200, response.text
         return response.json["results"]
 

@@ -5,7 +5,7 @@ from gatefold.auth.models import SocketConnection
 from gatefold.auth.tokens import hash_token
 from gatefold.live_updates import emit_to_device, get_socketio
 from tests.api_client import PASSWORD
-from tests.factories import build_album
+from tests.factories import build_album, build_image
 
 
 @pytest.fixture
@@ -49,6 +49,20 @@ def test_retried_push_notifies_nobody(client, second_device, connect_socket):
     client.push_albums([album])
 
     assert get_event_names(socket) == []
+
+
+@pytest.mark.parametrize(
+    ("key", "expected_events"), [("a" * 64, ["albums_changed"]), ("b" * 64, [])]
+)
+def test_upload_notifies_only_if_an_album_uses_the_cover(
+    client, second_device, connect_socket, key, expected_events
+):
+    client.push_albums([build_album(customCoverKey="a" * 64)])
+    socket = connect_socket(token=second_device.token)
+
+    client.post_cover(build_image(), key=key)
+
+    assert get_event_names(socket) == expected_events
 
 
 def test_device_event_reaches_only_that_device(app, connect_socket):

@@ -6,9 +6,11 @@ from contextlib import contextmanager
 import pytest
 from psycopg import sql
 from sqlalchemy import event, make_url
+from sqlalchemy.exc import OperationalError
 
 from dev.server.databases import connect_to_cluster
 from gatefold.database import db
+from gatefold.sync.batch import insert_rows
 from tests.api_client import PASSWORD
 from tests.factories import build_album
 
@@ -65,9 +67,17 @@ class TestDatabaseOutage:
         with app.app_context():
             event.listen(db.engine, "commit", terminate_connections, once=True)
 
-        response = client.post("/sync/push", json={"albums": [build_album()]})
+        response = client.post_albums([build_album()])
 
         assert (response.status_code, client.pull_albums()) == (503, [])
+
+    def test_disconnect_during_a_copy_is_an_outage(self, app, terminate_connections):
+        with app.app_context():
+            db.session.connection()
+            terminate_connections()
+
+            with pytest.raises(OperationalError):
+                insert_rows(db.session, [])
 
 
 class TestRedisOutage:

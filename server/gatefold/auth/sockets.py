@@ -1,4 +1,4 @@
-"""Authentication of Socket.IO connections."""
+"""The Socket.IO connections of tokens and signed-out devices."""
 
 from typing import Annotated
 
@@ -8,11 +8,12 @@ from pydantic import Field, ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.orm import Session
 
-from gatefold.auth.models import SocketConnection
-from gatefold.auth.tokens import TOKEN_PATTERN, find_access_token, hash_token
+from gatefold.auth.models import AccessToken, SocketConnection
+from gatefold.auth.tokens import TOKEN_PATTERN, find_access_token, find_socket_ids, hash_token
 from gatefold.database import db
-from gatefold.live_updates import get_account_room, get_device_room
+from gatefold.live_updates import ChangeEvent, emit_to_account, get_account_room, get_device_room
 from gatefold.schemas import ApiModel
 
 Token = Annotated[str, Field(pattern=TOKEN_PATTERN)]
@@ -21,6 +22,11 @@ Token = Annotated[str, Field(pattern=TOKEN_PATTERN)]
 class SocketCredentials(ApiModel):
     token: Token | None = None
     device_token: Token | None = None
+
+
+def notify_other_devices(session: Session, token: AccessToken, event: ChangeEvent) -> None:
+    """Emit `event` to the account's sockets, except those of `token`."""
+    emit_to_account(token.account_id, event, find_socket_ids(session, AccessToken.id == token.id))
 
 
 def get_socket_id() -> str:

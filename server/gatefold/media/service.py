@@ -1,6 +1,5 @@
 """Storage, quota and expiry of covers."""
 
-import hashlib
 from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
@@ -26,9 +25,8 @@ def require_free_quota(session: Session, owner_id: UUID, byte_count: int) -> Non
         raise ApiError(413, "cover_quota_exceeded", message)
 
 
-def store_cover(session: Session, owner_id: UUID, content: bytes, key: str | None = None) -> str:
-    """Store an image under `key`, by default its SHA-256. An existing cover is not replaced."""
-    key = key or hashlib.sha256(content).hexdigest()
+def store_cover(session: Session, owner_id: UUID, key: str, content: bytes) -> bool:
+    """Store an image under `key` and return True, or keep the existing one and return False."""
     jpeg = convert_to_cover(content)
     lock_account(session, owner_id)
     cover = session.get(Cover, (owner_id, key), with_for_update=True)
@@ -37,11 +35,12 @@ def store_cover(session: Session, owner_id: UUID, content: bytes, key: str | Non
         cover = Cover(owner_id=owner_id, key=key)
         session.add(cover)
     path = get_cover_path(owner_id, key)
-    if not path.exists():
+    is_new = not path.exists()
+    if is_new:
         write_file_atomically(path, jpeg)
     cover.byte_count = path.stat().st_size
     cover.last_referenced_at = get_current_time()
-    return key
+    return is_new
 
 
 def mark_covers_referenced(

@@ -21,7 +21,7 @@ from sqlalchemy.orm import Session
 
 from gatefold.auth.locking import lock_account
 from gatefold.clock import MILLISECOND, UNIX_EPOCH, get_current_time
-from gatefold.database import get_driver_connection
+from gatefold.database import open_copy
 from gatefold.media.service import mark_covers_referenced
 from gatefold.sync.models import Album
 from gatefold.sync.search_columns import compute_search_columns
@@ -36,8 +36,7 @@ COPY_STATEMENT = sql.SQL("COPY {} ({}) FROM STDIN").format(
 def insert_rows(session: Session, rows: Iterable[AlbumRow]) -> None:
     """Insert with COPY, which costs PostgreSQL far less than a multi-row upsert."""
     get_values = itemgetter(*COLUMN_NAMES)
-    connection = get_driver_connection(session)
-    with connection.cursor() as cursor, cursor.copy(COPY_STATEMENT) as copy:
+    with open_copy(session, COPY_STATEMENT) as copy:
         for row in rows:
             documents = {name: Json(row[name]) for name in ("tracks", "revision_ids")}
             copy.write_row(get_values(row | documents))
@@ -52,10 +51,12 @@ class AlbumBatch:
         self._account = lock_account(session, owner_id)
         self._now = get_current_time()
         latest_cursor = select(func.max(Album.server_updated_at)).filter_by(owner_id=owner_id)
-        self._cursor = session.scalar(latest_cursor) or UNIX_EPOCH
+        self.initial_cursor = self.cursor = session.scalar(latest_cursor) or UNIX_EPOCH
         self._stored_rows = self._load_rows(album_ids)
         self._written_rows: dict[str, AlbumRow] = {}
         self.album_count = self._account.album_count
+        # Whether the pushing device lacks one of the written rows.
+        self.requires_pull = False
 
     def get_row(self, album_id: str) -> AlbumRow | None:
         if album_id in self._written_rows:
@@ -71,22 +72,28 @@ class AlbumBatch:
             **version,
             **compute_search_columns(version),
             "owner_id": self._owner_id,
-            "server_updated_at": self._cursor,
-            "version_stored_at": self._cursor,
+            "server_updated_at": self.cursor,
+            "version_stored_at": self.cursor,
             "writer_token_id": writer_token_id,
             "byte_count": len(orjson.dumps(version)),
             "deleted_at": self._now if version["deleted"] else None,
         }
 
+    def insert_conflict_copy(self, conflict_copy: AlbumRow) -> None:
+        """Write the copy unless it exists, so that a retry cannot revive a resolved conflict."""
+        if self.get_row(conflict_copy["id"]) is None:
+            self.requires_pull = True
+            self.write_version(conflict_copy, writer_token_id=None)
+
     def redeliver_row(self, row: AlbumRow) -> None:
         """Give an unchanged row a new cursor, so that every device pulls it again."""
+        self.requires_pull = True
         self._advance_cursor()
-        self._written_rows[row["id"]] = row | {"server_updated_at": self._cursor}
+        self._written_rows[row["id"]] = row | {"server_updated_at": self.cursor}
 
-    def flush_rows(self) -> int:
-        """Execute the buffered writes and return their number."""
+    def flush_rows(self) -> None:
         if not self._written_rows:
-            return 0
+            return
         replaced_rows = list(filter(None, map(self._stored_rows.get, self._written_rows)))
         if replaced_rows:
             is_replaced = self._match_rows([row["id"] for row in replaced_rows])
@@ -96,10 +103,9 @@ class AlbumBatch:
         cover_keys = {row["custom_cover_key"] for row in replaced_rows} - {None}
         covers = [(self._owner_id, key) for key in cover_keys]
         mark_covers_referenced(self._session, covers, self._now)
-        return len(self._written_rows)
 
     def _advance_cursor(self) -> None:
-        self._cursor = max(self._now, self._cursor + MILLISECOND)
+        self.cursor = max(self._now, self.cursor + MILLISECOND)
 
     def _match_rows(self, album_ids: list[str]) -> ColumnElement[bool]:
         has_listed_id = Album.id == any_(literal(album_ids, ARRAY(Text)))

@@ -1,23 +1,24 @@
+from uuid import UUID
+
 import orjson
 from apiflask import APIBlueprint
 from flask import Response, request
 
 from gatefold.auth.login import BEARER_SECURITY, get_current_token, require_bearer_token
-from gatefold.auth.models import AccessToken
-from gatefold.auth.tokens import find_socket_ids
+from gatefold.auth.models import Account
+from gatefold.auth.sockets import notify_other_devices
 from gatefold.clock import UNIX_EPOCH, format_timestamp
 from gatefold.config import MEGABYTE
 from gatefold.database import db
-from gatefold.live_updates import emit_to_account
 from gatefold.sync.epoch import get_sync_epoch
 from gatefold.sync.pull import count_rows_after, pull_page
 from gatefold.sync.push import push_albums
-from gatefold.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
+from gatefold.sync.schemas import BackupStatus, PullQuery, PullResponse, PushRequest, PushResponse
 from gatefold.sync.token_history import record_pulled_page
 
 MAX_PUSH_BYTES = 10 * MEGABYTE
 
-blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
+blueprint = APIBlueprint("sync", __name__)
 
 
 @blueprint.before_request
@@ -25,7 +26,7 @@ def set_body_limit() -> None:
     request.max_content_length = MAX_PUSH_BYTES
 
 
-@blueprint.post("/push")
+@blueprint.post("/sync/push")
 @require_bearer_token
 @blueprint.input(PushRequest)
 @blueprint.output(PushResponse)
@@ -35,14 +36,18 @@ def push_changes(json_data: PushRequest) -> PushResponse:
     token = get_current_token()
     outcome = push_albums(db.session, token.account_id, json_data.albums, token.id)
     sync_epoch = get_sync_epoch(db.session)
-    own_socket_ids = find_socket_ids(db.session, AccessToken.id == token.id)
     db.session.commit()
-    if outcome.written_row_count:
-        emit_to_account(token.account_id, "albums_changed", own_socket_ids)
-    return PushResponse(results=outcome.results, sync_epoch=sync_epoch)
+    if outcome.has_changes:
+        notify_other_devices(db.session, token, "albums_changed")
+    return PushResponse(
+        results=outcome.results,
+        written_range=outcome.written_range,
+        missing_cover_keys=outcome.missing_cover_keys,
+        sync_epoch=sync_epoch,
+    )
 
 
-@blueprint.get("/pull")
+@blueprint.get("/sync/pull")
 @require_bearer_token
 @blueprint.input(PullQuery, location="query")
 @blueprint.output(PullResponse)
@@ -66,3 +71,16 @@ def pull_changes(query_data: PullQuery) -> Response:
         record_pulled_page(db.session, token.id, since, page.cursor, page.has_more)
         db.session.commit()
     return Response(orjson.dumps(body), mimetype="application/json")
+
+
+@blueprint.get("/accounts/<uuid:user_id>")
+@require_bearer_token
+@blueprint.output(BackupStatus)
+@blueprint.doc(security=BEARER_SECURITY)
+def get_backup_status(user_id: UUID) -> BackupStatus:
+    """Tell whether an account still exists.
+
+    A device asks this about its previous account before it removes that account's albums.
+    """
+    exists = db.session.get(Account, user_id) is not None
+    return BackupStatus(exists=exists, sync_epoch=get_sync_epoch(db.session))

@@ -97,8 +97,25 @@ class PushResult(TypedDict):
     error: NotRequired[ErrorDetail]
 
 
+class CursorRange(ApiModel):
+    since: Timestamp
+    last_pulled_at: Timestamp
+
+
 class PushResponse(ApiModel):
     results: list[PushResult]
+    written_range: CursorRange | None = Field(
+        description="The account's cursor before and after the push. A client whose cursor is "
+        "`since` can advance it without pulling. Null if the client lacks a written row."
+    )
+    missing_cover_keys: list[str] = Field(
+        description="The custom covers that accepted albums use and the server does not have."
+    )
+    sync_epoch: str
+
+
+class BackupStatus(ApiModel):
+    exists: bool
     sync_epoch: str
 
 

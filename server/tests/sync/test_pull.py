@@ -5,6 +5,7 @@ from sqlalchemy import update
 
 from gatefold.sync.models import Album
 from gatefold.sync.schemas import PullResponse
+from tests.api_client import PASSWORD
 from tests.factories import build_album, build_track, edit_album
 
 
@@ -90,7 +91,7 @@ def test_invalid_query_names_the_parameter(client, query):
 
 
 def test_push_and_pull_report_the_same_epoch(client):
-    push_response = client.post("/sync/push", json={"albums": []})
+    push_response = client.post_albums([])
 
     assert push_response.json["syncEpoch"] == client.pull_page()["syncEpoch"]
 
@@ -101,3 +102,16 @@ def test_rotate_epoch_command_changes_the_epoch(app, client):
     app.test_cli_runner().invoke(args=["sync", "rotate-epoch"])
 
     assert client.pull_page()["syncEpoch"] != old_epoch
+
+
+def test_backup_status_reveals_only_that_an_account_exists(client, create_client):
+    response = client.get(f"/accounts/{create_client().account_id}")
+
+    assert response.json == {"exists": True, "syncEpoch": client.pull_page()["syncEpoch"]}
+
+
+def test_backup_status_reports_a_deleted_account(client, create_client):
+    previous_client = create_client()
+    previous_client.delete("/account", json={"password": PASSWORD})
+
+    assert client.get(f"/accounts/{previous_client.account_id}").json["exists"] is False

@@ -5,7 +5,7 @@ import pytest
 from gatefold.auth.models import Account
 from gatefold.config import MEGABYTE
 from gatefold.sync.models import Album
-from tests.factories import build_album, build_track, edit_album
+from tests.factories import build_album, build_image, build_track, edit_album
 
 
 def get_statuses(results):
@@ -122,6 +122,35 @@ def test_search_columns_hold_only_public_fields(client, session):
     )
 
 
+def test_written_range_spans_the_pushed_rows(client, stored_album):
+    since = client.pull_page()["lastPulledAt"]
+
+    response = client.post_albums([build_album(), edit_album(stored_album, notes="A")])
+
+    cursor = client.pull_page()["lastPulledAt"]
+    assert response.json["writtenRange"] == {"since": since, "lastPulledAt": cursor}
+
+
+def test_written_range_is_null_after_a_conflict(client, stored_album):
+    client.push_albums([edit_album(stored_album, notes="A")])
+
+    assert client.post_albums([edit_album(stored_album, 2)]).json["writtenRange"] is None
+
+
+def test_written_range_is_null_after_a_stale_push(client, stored_album):
+    client.push_albums([edit_album(stored_album, notes="A")])
+
+    assert client.post_albums([stored_album]).json["writtenRange"] is None
+
+
+def test_push_reports_the_covers_that_the_account_lacks(client, create_client):
+    own_key = client.upload_cover(build_image())
+    foreign_key = create_client().upload_cover(build_image(color="red"))
+    albums = [build_album(customCoverKey=key) for key in (own_key, foreign_key, None)]
+
+    assert client.post_albums(albums).json["missingCoverKeys"] == [foreign_key]
+
+
 def test_push_accepts_500_albums(client):
     results = client.push_albums([build_album() for _ in range(500)])
 
@@ -129,7 +158,7 @@ def test_push_accepts_500_albums(client):
 
 
 def test_push_refuses_501_albums(client):
-    response = client.post("/sync/push", json={"albums": [build_album()] * 501})
+    response = client.post_albums([build_album()] * 501)
 
     assert response.status_code == 422
     assert "at most 500" in response.json["error"]["message"]
