@@ -7,8 +7,7 @@ import { createPortableServices } from '../../src/services/platform/portableServ
 import type { Services } from '../../src/types/services';
 import { createBrowserCoverFiles } from './browserCoverFiles';
 import { createBrowserDocuments } from './browserDocuments';
-import { getPreviewOptions } from './previewOptions';
-import { seedDatabase } from './seedDatabase';
+import { configurePreviewDatabase } from './previewDatabase';
 
 const copyLink = (url: string): Promise<void> => navigator.clipboard.writeText(url);
 
@@ -27,10 +26,7 @@ export const createBrowserServices = (apiUrl: string): Omit<Services, 'billing'>
                 portableServices.openDatabase(),
                 coverFiles.loadStoredFiles(),
             ]);
-            const { initialAlbums } = getPreviewOptions();
-            if (initialAlbums) {
-                await seedDatabase(connection, initialAlbums, portableServices);
-            }
+            await configurePreviewDatabase(connection, portableServices);
             return connection;
         },
         secretStorage: AsyncStorage,

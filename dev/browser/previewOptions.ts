@@ -5,6 +5,8 @@ export interface PreviewOptions {
     apiUrl?: string;
     /** Added when the database holds no album, regardless of the album limit. */
     initialAlbums?: AlbumDraft[];
+    /** Exposes `window.gatefoldListProbe` to the list benchmark. */
+    hasListProbe?: boolean;
 }
 
 declare global {

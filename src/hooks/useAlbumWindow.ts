@@ -22,6 +22,7 @@ export interface AlbumRange {
 export interface AlbumWindow {
     /** Undefined until the first read ends. It keeps the previous result during later reads. */
     range: AlbumRange | undefined;
+    isLoading: boolean;
     error: Error | null;
     itemCount: number;
     /** During a search, the matches in each list. */
@@ -65,6 +66,7 @@ export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWi
         { placeholderData: keepPreviousData, gcTime: 0 },
     );
     const range = rangeResult.data;
+    const isLoading = rangeResult.isPending || rangeResult.isPlaceholderData;
 
     // Counting visits every match, so it waits until the rows are on screen.
     const { data: counts } = useAlbumQuery(
@@ -74,13 +76,14 @@ export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWi
             isSearch: query.searchText !== '',
         }),
         {
-            enabled: rangeResult.isSuccess && !rangeResult.isPlaceholderData,
+            enabled: !isLoading,
             placeholderData: keepPreviousData,
         },
     );
 
     return {
         range,
+        isLoading,
         error: rangeResult.error,
         itemCount: range ? getItemCount(range, counts) : 0,
         searchCounts: range?.query.searchText && counts?.isSearch ? counts : undefined,

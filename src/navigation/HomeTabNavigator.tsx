@@ -3,9 +3,12 @@ import {
     type BottomTabNavigationOptions,
     createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Icon } from '../components';
+import { useEnsureAlbumSlot } from '../hooks/useAlbumLimit';
+import { useSettingsStore } from '../hooks/useSettingsStore';
+import { AddAlbumSheet } from '../screens/add/AddAlbumSheet';
 import { AlbumListScreen } from '../screens/albumList/AlbumListScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
 import type { HomeTabRoutes } from '../types/navigation';
@@ -27,13 +30,18 @@ const createTabOptions = (
     ),
 });
 
-// PLACEHOLDER: the Add sheet and the Stats tab.
-const HomeTabBar = (props: BottomTabBarProps): ReactElement => (
-    <FloatingTabBar
-        {...props}
-        onAddPress={() => props.navigation.navigate('Scanner', { list: 'collection' })}
-    />
-);
+const HomeTabBar = (props: BottomTabBarProps): ReactElement => {
+    const [isAddOpen, setIsAddOpen] = useState(false);
+    const ensureAlbumSlot = useEnsureAlbumSlot();
+    const defaultList = useSettingsStore((settings) => settings.defaultList);
+    const isWishListFocused = props.state.routes[props.state.index]?.name === 'WishList';
+    return (
+        <>
+            <FloatingTabBar {...props} onAddPress={async () => setIsAddOpen(await ensureAlbumSlot())} />
+            <AddAlbumSheet isOpen={isAddOpen} initialList={isWishListFocused ? 'wishlist' : defaultList} onClose={() => setIsAddOpen(false)} />
+        </>
+    );
+};
 
 export const HomeTabNavigator = (): ReactElement => (
     <Tab.Navigator

@@ -112,15 +112,16 @@ export const AlbumBrowser = ({
                 )}
             </View>
             {!isEmpty && <AlbumToolbar browser={browser} />}
-            {!!notice && <View style={styles.inset}>{notice}</View>}
-            {renderContent()}
+            <View style={styles.inset}>{notice}</View>
+            <View testID="album-results" aria-busy={albumWindow.isLoading} style={styles.results}>{renderContent()}</View>
             {selection.isActive && <SelectionBar selection={selection} list={filter.list} />}
         </Screen>
     );
 };
 
 const styles = StyleSheet.create({
-    inset: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
+    inset: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
+    results: { flex: 1 },
     // One height for both headers, so that a long press does not shift the list.
     header: { minHeight: HOME_HEADER_HEIGHT, justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { Banner, useTabBarInset } from '../../components';
 import { useSettingsStore } from '../../hooks/useSettingsStore';
 import type { AlbumListRoutes } from '../../types/albumList';
 import { formatCount } from '../../utils/labels';
+import { EnrichmentBanner } from '../transfer/EnrichmentBanner';
 import { AlbumBrowser } from './AlbumBrowser';
 import { AlbumListHeader } from './AlbumListHeader';
 import { EmptyListView } from './EmptyListView';
@@ -65,7 +66,7 @@ export const AlbumListScreen = ({
             bottomInset={bottomInset}
             header={<AlbumListHeader list={list} listRef={listRef} />}
             notice={
-                otherMatchCount > 0 && (
+                <><EnrichmentBanner />{otherMatchCount > 0 && (
                     <Banner
                         icon={otherTab === 'WishList' ? 'heart-outline' : 'albums-outline'}
                         title={`${formatCount(otherMatchCount, 'match', 'matches')} ${TABS[otherTab].phrase}`}
@@ -74,8 +75,7 @@ export const AlbumListScreen = ({
                             onPress: () => navigation.navigate(otherTab, { searchText }),
                         }}
                     />
-                )
-            }
+)}</>}
             emptyState={<EmptyListView list={list} bottomInset={bottomInset} />}
         />
     );

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button, Sheet, TextField } from '../../components';
 import { formatCount } from '../../utils/labels';
 import { MAX_TEXT_LENGTH } from '../../utils/limits';
+import { SuggestionChips } from '../albumForm/SuggestionChips';
 
 interface LocationFormProps {
     albumCount: number;
@@ -30,6 +31,7 @@ const LocationForm = ({ albumCount, onSave }: LocationFormProps): ReactElement =
                 onChangeText={setText}
                 onSubmitEditing={saveLocation}
             />
+<SuggestionChips field="storageLocation" value={text} onSelect={setText} />
             <Button
                 label={`Save for ${formatCount(albumCount, 'Album')}`}
                 isDisabled={!location}
