@@ -1,9 +1,10 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { ThemeProvider, useTheme } from '../theme';
+import { RegisterOverlayContext } from './OverlayProvider';
 
 interface OverlayProps {
     role: 'dialog' | 'alertdialog';
@@ -30,6 +31,9 @@ export const Overlay = ({
 }: OverlayProps): ReactElement => {
     const { scheme, colors } = useTheme();
     const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+    const registerOverlay = useContext(RegisterOverlayContext);
+    useEffect(() => (isActive ? registerOverlay?.() : undefined), [isActive, registerOverlay]);
 
     const handleBackPress = useEffectEvent(() => {
         onDismiss();

@@ -25,6 +25,7 @@ export * from './insets';
 export * from './ListRow';
 export * from './options';
 export * from './OptionSheet';
+export { OverlayProvider } from './OverlayProvider';
 export * from './ProgressBar';
 export * from './RowGroup';
 export * from './Screen';

@@ -1,0 +1,119 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { AlbumCover, AppText, Button, CoverUriContext, Dialog, OverlayProvider, Sheet, StarRating, TextField, Toast } from '../../src/components';
+import { COLORS, ThemeProvider } from '../../src/theme';
+
+const OverlayWrapper = ({ children }) => (
+    <GestureHandlerRootView>
+        <OverlayProvider>{children}</OverlayProvider>
+    </GestureHandlerRootView>
+);
+
+const renderOverlay = (element) => render(element, { wrapper: OverlayWrapper });
+
+afterEach(() => jest.useRealTimers());
+
+describe('AlbumCover', () => {
+    const ALBUM = { artist: 'Air', title: 'Moon Safari', coverUrl: 'https://covers.example/1.jpg' };
+
+    const renderFailedCover = async () => {
+        await render(<AlbumCover album={ALBUM} size={56} />);
+        await fireEvent(screen.getByTestId('cover-image'), 'error', { nativeEvent: { error: '404' } });
+    };
+
+    it('shows the pattern when the context resolves no URI', async () => {
+        await render(<CoverUriContext value={() => null}><AlbumCover album={ALBUM} size={56} /></CoverUriContext>);
+
+        expect(screen.getByTestId('cover-pattern')).toBeOnTheScreen();
+    });
+
+    it('shows the pattern when the image fails to load', async () => {
+        await renderFailedCover();
+
+        expect(screen.getByTestId('cover-pattern')).toBeOnTheScreen();
+    });
+
+    it('loads the next image when a failed cell is recycled', async () => {
+        await renderFailedCover();
+
+        await screen.rerender(<AlbumCover album={{ ...ALBUM, coverUrl: 'https://covers.example/2.jpg' }} size={56} />);
+
+        expect(screen.getByTestId('cover-image')).toBeOnTheScreen();
+    });
+});
+
+describe('controls', () => {
+    it('ignores a press on a loading Button', async () => {
+        const onPress = jest.fn();
+        await render(<Button label="Save" isLoading onPress={onPress} />);
+
+        await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+        expect(onPress).not.toHaveBeenCalled();
+    });
+
+    it.each([
+        ['2 stars', 2],
+        ['4 stars', null],
+    ])('changes a StarRating of 4 on "%s" to %s', async (name, expectedRating) => {
+        const onChange = jest.fn();
+        await render(<StarRating value={4} onChange={onChange} />);
+
+        await fireEvent.press(screen.getByRole('radio', { name }));
+
+        expect(onChange).toHaveBeenCalledWith(expectedRating);
+    });
+
+    it('replaces the hint of a TextField with its error', async () => {
+        await render(<TextField label="Year" hint="Optional" error="Enter a year." />);
+
+        expect(screen.getByRole('alert')).toHaveTextContent('Enter a year.');
+        expect(screen.queryByText('Optional')).toBeNull();
+    });
+});
+
+describe('overlays', () => {
+    it('keeps the nested theme of a Sheet across the portal', async () => {
+        await renderOverlay(
+            <ThemeProvider appearance="light">
+                <Sheet isOpen title="Sort" onClose={jest.fn()}><AppText>Content</AppText></Sheet>
+            </ThemeProvider>,
+        );
+
+        expect(screen.getByText('Content')).toHaveStyle({ color: COLORS.light.text });
+    });
+
+    it('gives the Android back button to the top overlay only', async () => {
+        const addListener = jest.spyOn(BackHandler, 'addEventListener');
+        const [onClose, onAnswer] = [jest.fn(), jest.fn()];
+        await renderOverlay(
+            <>
+                <Sheet isOpen title="Sort" onClose={onClose} />
+                <Dialog request={{ title: 'Delete?', message: '', confirmLabel: 'Delete' }} onAnswer={onAnswer} />
+            </>,
+        );
+
+        const isHandled = addListener.mock.lastCall[1]();
+
+        expect(isHandled).toBe(true);
+        expect(onAnswer).toHaveBeenCalledTimes(1);
+        expect(onClose).not.toHaveBeenCalled();
+    });
+
+    it.each([
+        [3_000, {}],
+        [7_000, { tone: 'error' }],
+        [7_000, { action: { label: 'Undo' } }],
+    ])('dismisses a Toast after %d ms given %j', async (timeoutMs, fields) => {
+        jest.useFakeTimers();
+        const onDismiss = jest.fn();
+        await renderOverlay(<Toast toast={{ id: 1, message: 'Saved', ...fields }} onDismiss={onDismiss} />);
+
+        await act(() => jest.advanceTimersByTime(timeoutMs - 1));
+        expect(onDismiss).not.toHaveBeenCalled();
+        await act(() => jest.advanceTimersByTime(1));
+        expect(onDismiss).toHaveBeenCalledTimes(1);
+    });
+});
