@@ -6,7 +6,13 @@ import { getButton, getText, openApp, restartApp } from './support/app';
 
 /** Twenty albums per letter, titled "A1" to "Z20". */
 const ALBUMS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].flatMap((letter) =>
-    Array.from({ length: 20 }, (_, index) => buildDraft({ artist: `${letter} Band`, title: `${letter}${index + 1}`, releaseYear: 1980 + index })),
+    Array.from({ length: 20 }, (_, index) =>
+        buildDraft({
+            artist: `${letter} Band`,
+            title: `${letter}${index + 1}`,
+            releaseYear: 1980 + index,
+        }),
+    ),
 );
 
 const scrollToEnd = async (page) => {
@@ -20,7 +26,9 @@ const scrollToEnd = async (page) => {
 test('acceptance 1: a fresh install shows the empty message and 0 / 100', async ({ page }) => {
     await openApp(page);
 
-    await expect(getText(page, 'No albums yet – scan a barcode or search to add one.')).toBeVisible();
+    await expect(
+        getText(page, 'No albums yet – scan a barcode or search to add one.'),
+    ).toBeVisible();
     await expect(getText(page, '0 / 100')).toBeVisible();
 });
 
@@ -41,12 +49,16 @@ test('the last album scrolls clear of the tab bar', async ({ page }) => {
     const tabBarBox = await page.getByRole('tablist').boundingBox();
 
     await expect
-        .poll(() => getAlbumCell(page, 'Z20').evaluate((cell) => cell.getBoundingClientRect().bottom))
+        .poll(() =>
+            getAlbumCell(page, 'Z20').evaluate((cell) => cell.getBoundingClientRect().bottom),
+        )
         .toBeLessThan(tabBarBox.y);
 });
 
 for (const layout of ['list', 'grid']) {
-    test(`a drag along the alphabet index scrolls the ${layout} to that letter`, async ({ page }) => {
+    test(`a drag along the alphabet index scrolls the ${layout} to that letter`, async ({
+        page,
+    }) => {
         await openApp(page, ALBUMS);
         if (layout === 'grid') {
             await getButton(page, 'Show as grid').click();

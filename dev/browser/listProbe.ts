@@ -46,7 +46,9 @@ const measureListUpdate = (target: Element, event: Event): Promise<number> => {
 };
 
 const isAlbumVisible = (): boolean =>
-    document.querySelector('[data-testid="album-cell"]')?.checkVisibility({ opacityProperty: true }) ?? false;
+    document
+        .querySelector('[data-testid="album-cell"]')
+        ?.checkVisibility({ opacityProperty: true }) ?? false;
 
 export const createListProbe = (database: Database, albums: AlbumService): ListProbe => ({
     firstRowsDuration: measureUntil(isAlbumVisible),
@@ -68,5 +70,6 @@ export const createListProbe = (database: Database, albums: AlbumService): ListP
         Reflect.set(HTMLInputElement.prototype, 'value', text, input);
         return measureListUpdate(input, new InputEvent('input', { bubbles: true }));
     },
-    measureClick: (control) => measureListUpdate(control, new MouseEvent('click', { bubbles: true })),
+    measureClick: (control) =>
+        measureListUpdate(control, new MouseEvent('click', { bubbles: true })),
 });

@@ -4,17 +4,41 @@ import { getButton, getText, openApp } from '../support/app';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
 import { saveScreenshot, test } from '../support/screenshots';
 
-const OWNED_TITLES = ['Moon Safari', 'Abbey Road', 'Homogenic', 'Hounds of Love', 'Mezzanine', 'Kind of Blue', 'Blue Train', 'Rumours', 'OK Computer', 'The Wall', 'Nevermind', 'Thriller'];
+const OWNED_TITLES = [
+    'Moon Safari',
+    'Abbey Road',
+    'Homogenic',
+    'Hounds of Love',
+    'Mezzanine',
+    'Kind of Blue',
+    'Blue Train',
+    'Rumours',
+    'OK Computer',
+    'The Wall',
+    'Nevermind',
+    'Thriller',
+];
 const WISHED_TITLES = ['Rubber Soul', 'Bitches Brew', 'Random Access Memories', 'Bewitched'];
 
 const fetchAlbums = () =>
     Promise.all([
         ...OWNED_TITLES.map((title, index) =>
-            fetchSampleAlbum({ title }, { format: index % 3 === 2 ? 'cd' : 'vinyl', storageLocation: `Shelf B${1 + (index % 3)}` }),
+            fetchSampleAlbum(
+                { title },
+                {
+                    format: index % 3 === 2 ? 'cd' : 'vinyl',
+                    storageLocation: `Shelf B${1 + (index % 3)}`,
+                },
+            ),
         ),
-        ...WISHED_TITLES.map((title, index) => fetchSampleAlbum({ title }, { list: 'wishlist', maxPrice: `${20 + 5 * index}.00` })),
+        ...WISHED_TITLES.map((title, index) =>
+            fetchSampleAlbum({ title }, { list: 'wishlist', maxPrice: `${20 + 5 * index}.00` }),
+        ),
         buildDraft({ artist: '坂本龍一', title: '音楽図鑑', releaseYear: 1984 }),
-        buildDraft({ artist: 'The Cinematic Orchestra with the London Metropolitan Orchestra', title: 'A Very Long Title '.repeat(11).trim() }),
+        buildDraft({
+            artist: 'The Cinematic Orchestra with the London Metropolitan Orchestra',
+            title: 'A Very Long Title '.repeat(11).trim(),
+        }),
     ]);
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();

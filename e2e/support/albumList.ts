@@ -1,9 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
 export const getAlbumCell = (page: Page, title: string) =>
-    page.getByTestId('album-cell').filter({ has: page.getByText(title, { exact: true }), visible: true });
+    page
+        .getByTestId('album-cell')
+        .filter({ has: page.getByText(title, { exact: true }), visible: true });
 
-export const getAlphabetIndex = (page: Page) => page.getByRole('slider', { name: 'Jump to letter' });
+export const getAlphabetIndex = (page: Page) =>
+    page.getByRole('slider', { name: 'Jump to letter' });
 
 /** Presses `cell` until selection mode starts. */
 export const startSelection = async (cell: Locator) => {

@@ -11,7 +11,8 @@ import { useEnterProgress } from './useEnterProgress';
 
 interface DialogProps {
     request: ConfirmationRequest | null;
-    onAnswer: (isConfirmed: boolean) => void;
+    /** Receives null when the dialog is dismissed without a press on either button. */
+    onAnswer: (isConfirmed: boolean | null) => void;
 }
 
 const DialogPanel = ({
@@ -29,7 +30,7 @@ const DialogPanel = ({
             label={request.title}
             isActive
             progress={progress}
-            onDismiss={() => onAnswer(false)}
+            onDismiss={() => onAnswer(null)}
         >
             <View style={styles.container}>
                 <Animated.View style={[styles.panel, scaleStyle]}>

@@ -22,7 +22,11 @@ export const OverlayProvider = ({ children }: OverlayProviderProps): ReactElemen
     return (
         <RegisterOverlayContext value={registerOverlay}>
             <PortalProvider>
-                <View collapsable={false} importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'} style={styles.content}>
+                <View
+                    collapsable={false}
+                    importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
+                    style={styles.content}
+                >
                     {children}
                 </View>
             </PortalProvider>

@@ -37,8 +37,15 @@ const HomeTabBar = (props: BottomTabBarProps): ReactElement => {
     const isWishListFocused = props.state.routes[props.state.index]?.name === 'WishList';
     return (
         <>
-            <FloatingTabBar {...props} onAddPress={async () => setIsAddOpen(await ensureAlbumSlot())} />
-            <AddAlbumSheet isOpen={isAddOpen} initialList={isWishListFocused ? 'wishlist' : defaultList} onClose={() => setIsAddOpen(false)} />
+            <FloatingTabBar
+                {...props}
+                onAddPress={async () => setIsAddOpen(await ensureAlbumSlot())}
+            />
+            <AddAlbumSheet
+                isOpen={isAddOpen}
+                initialList={isWishListFocused ? 'wishlist' : defaultList}
+                onClose={() => setIsAddOpen(false)}
+            />
         </>
     );
 };

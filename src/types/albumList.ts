@@ -38,9 +38,3 @@ export interface AlbumListItem extends Pick<
     /** Set when a search matched more than the artist and title. */
     searchDetails: SearchDetails | null;
 }
-
-/** `searchText` starts a search in that tab. */
-export type AlbumListRoutes = Record<
-    'Collection' | 'WishList',
-    { searchText?: string } | undefined
->;

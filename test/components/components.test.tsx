@@ -2,7 +2,18 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { AlbumCover, AppText, Button, CoverUriContext, Dialog, OverlayProvider, Sheet, StarRating, TextField, Toast } from '../../src/components';
+import {
+    AlbumCover,
+    AppText,
+    Button,
+    CoverUriContext,
+    Dialog,
+    OverlayProvider,
+    Sheet,
+    StarRating,
+    TextField,
+    Toast,
+} from '../../src/components';
 import { COLORS, ThemeProvider } from '../../src/theme';
 
 const OverlayWrapper = ({ children }) => (
@@ -20,11 +31,17 @@ describe('AlbumCover', () => {
 
     const renderFailedCover = async () => {
         await render(<AlbumCover album={ALBUM} size={56} />);
-        await fireEvent(screen.getByTestId('cover-image'), 'error', { nativeEvent: { error: '404' } });
+        await fireEvent(screen.getByTestId('cover-image'), 'error', {
+            nativeEvent: { error: '404' },
+        });
     };
 
     it('shows the pattern when the context resolves no URI', async () => {
-        await render(<CoverUriContext value={() => null}><AlbumCover album={ALBUM} size={56} /></CoverUriContext>);
+        await render(
+            <CoverUriContext value={() => null}>
+                <AlbumCover album={ALBUM} size={56} />
+            </CoverUriContext>,
+        );
 
         expect(screen.getByTestId('cover-pattern')).toBeOnTheScreen();
     });
@@ -38,7 +55,9 @@ describe('AlbumCover', () => {
     it('loads the next image when a failed cell is recycled', async () => {
         await renderFailedCover();
 
-        await screen.rerender(<AlbumCover album={{ ...ALBUM, coverUrl: 'https://covers.example/2.jpg' }} size={56} />);
+        await screen.rerender(
+            <AlbumCover album={{ ...ALBUM, coverUrl: 'https://covers.example/2.jpg' }} size={56} />,
+        );
 
         expect(screen.getByTestId('cover-image')).toBeOnTheScreen();
     });
@@ -78,7 +97,9 @@ describe('overlays', () => {
     it('keeps the nested theme of a Sheet across the portal', async () => {
         await renderOverlay(
             <ThemeProvider appearance="light">
-                <Sheet isOpen title="Sort" onClose={jest.fn()}><AppText>Content</AppText></Sheet>
+                <Sheet isOpen title="Sort" onClose={jest.fn()}>
+                    <AppText>Content</AppText>
+                </Sheet>
             </ThemeProvider>,
         );
 
@@ -91,14 +112,17 @@ describe('overlays', () => {
         await renderOverlay(
             <>
                 <Sheet isOpen title="Sort" onClose={onClose} />
-                <Dialog request={{ title: 'Delete?', message: '', confirmLabel: 'Delete' }} onAnswer={onAnswer} />
+                <Dialog
+                    request={{ title: 'Delete?', message: '', confirmLabel: 'Delete' }}
+                    onAnswer={onAnswer}
+                />
             </>,
         );
 
         const isHandled = addListener.mock.lastCall[1]();
 
         expect(isHandled).toBe(true);
-        expect(onAnswer).toHaveBeenCalledTimes(1);
+        expect(onAnswer).toHaveBeenCalledWith(null);
         expect(onClose).not.toHaveBeenCalled();
     });
 
@@ -109,7 +133,9 @@ describe('overlays', () => {
     ])('dismisses a Toast after %d ms given %j', async (timeoutMs, fields) => {
         jest.useFakeTimers();
         const onDismiss = jest.fn();
-        await renderOverlay(<Toast toast={{ id: 1, message: 'Saved', ...fields }} onDismiss={onDismiss} />);
+        await renderOverlay(
+            <Toast toast={{ id: 1, message: 'Saved', ...fields }} onDismiss={onDismiss} />,
+        );
 
         await act(() => jest.advanceTimersByTime(timeoutMs - 1));
         expect(onDismiss).not.toHaveBeenCalled();

@@ -113,7 +113,9 @@ export const AlbumBrowser = ({
             </View>
             {!isEmpty && <AlbumToolbar browser={browser} />}
             <View style={styles.inset}>{notice}</View>
-            <View testID="album-results" aria-busy={albumWindow.isLoading} style={styles.results}>{renderContent()}</View>
+            <View testID="album-results" aria-busy={albumWindow.isLoading} style={styles.results}>
+                {renderContent()}
+            </View>
             {selection.isActive && <SelectionBar selection={selection} list={filter.list} />}
         </Screen>
     );

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
 
 import { Banner, useTabBarInset } from '../../components';
 import { useSettingsStore } from '../../hooks/useSettingsStore';
-import type { AlbumListRoutes } from '../../types/albumList';
+import type { HomeTabRoutes } from '../../types/navigation';
 import { formatCount } from '../../utils/labels';
 import { EnrichmentBanner } from '../transfer/EnrichmentBanner';
 import { AlbumBrowser } from './AlbumBrowser';
@@ -26,7 +26,7 @@ const TABS = {
 export const AlbumListScreen = ({
     route,
     navigation,
-}: BottomTabScreenProps<AlbumListRoutes>): ReactElement => {
+}: BottomTabScreenProps<HomeTabRoutes, keyof typeof TABS>): ReactElement => {
     const { filter, otherTab } = TABS[route.name];
     const { list } = filter;
     const listRef = useRef<AlbumListHandle>(null);
@@ -66,16 +66,20 @@ export const AlbumListScreen = ({
             bottomInset={bottomInset}
             header={<AlbumListHeader list={list} listRef={listRef} />}
             notice={
-                <><EnrichmentBanner />{otherMatchCount > 0 && (
-                    <Banner
-                        icon={otherTab === 'WishList' ? 'heart-outline' : 'albums-outline'}
-                        title={`${formatCount(otherMatchCount, 'match', 'matches')} ${TABS[otherTab].phrase}`}
-                        action={{
-                            label: 'Show',
-                            onPress: () => navigation.navigate(otherTab, { searchText }),
-                        }}
-                    />
-)}</>}
+                <>
+                    <EnrichmentBanner />
+                    {otherMatchCount > 0 && (
+                        <Banner
+                            icon={otherTab === 'WishList' ? 'heart-outline' : 'albums-outline'}
+                            title={`${formatCount(otherMatchCount, 'match', 'matches')} ${TABS[otherTab].phrase}`}
+                            action={{
+                                label: 'Show',
+                                onPress: () => navigation.navigate(otherTab, { searchText }),
+                            }}
+                        />
+                    )}
+                </>
+            }
             emptyState={<EmptyListView list={list} bottomInset={bottomInset} />}
         />
     );

@@ -41,7 +41,12 @@ export const AlbumToolbar = ({ browser }: AlbumToolbarProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-    toolbar: { gap: 6, paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs, paddingBottom: 2 },
+    toolbar: {
+        gap: 6,
+        paddingHorizontal: SPACING.screen,
+        paddingTop: SPACING.xs,
+        paddingBottom: 2,
+    },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     searchField: { flex: 1 },
     chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },

@@ -31,7 +31,7 @@ const LocationForm = ({ albumCount, onSave }: LocationFormProps): ReactElement =
                 onChangeText={setText}
                 onSubmitEditing={saveLocation}
             />
-<SuggestionChips field="storageLocation" value={text} onSelect={setText} />
+            <SuggestionChips field="storageLocation" value={text} onSelect={setText} />
             <Button
                 label={`Save for ${formatCount(albumCount, 'Album')}`}
                 isDisabled={!location}
