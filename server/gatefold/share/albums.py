@@ -1,17 +1,35 @@
 """The viewer's queries. A shared page cannot render a personal field, as none is selected."""
 
+from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, and_, func, or_, select, true
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Index,
+    Row,
+    Select,
+    Text,
+    and_,
+    any_,
+    func,
+    literal,
+    literal_column,
+    not_,
+    or_,
+    select,
+)
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from gatefold.share.list_query import ListQuery
+from gatefold.share.list_query import LIST_LABELS, ListQuery
 from gatefold.sync.models import IS_LISTED, Album
 from gatefold.text import normalize_text
 from gatefold.web.pagination import Pagination
+
+AlbumRow = Row[*tuple[Any, ...]]
 
 # Fills the last row of a grid of 2 to 6 columns.
 PAGE_SIZE = 60
@@ -32,62 +50,65 @@ LIST_COLUMNS = (
 )
 PUBLIC_COLUMNS = (*LIST_COLUMNS, Album.list, Album.genre, Album.tracks)
 
-# Ties are broken by DEFAULT_ORDER.
-DEFAULT_ORDER = (Album.artist_sort_key, Album.release_year, Album.title_sort_key, Album.id)
+# Only a prefix is indexed, because a whole sort key can exceed the size of a B-tree entry.
+ARTIST_PREFIX = func.left(Album.artist_sort_key, literal_column("16"))
+
+# Serves the counts, and the first pages in artist order, without a scan of the account's rows.
+LIST_INDEX = Index(
+    "ix_albums_viewer",
+    Album.owner_id,
+    Album.list,
+    ARTIST_PREFIX,
+    postgresql_include=["format"],
+    postgresql_where=IS_LISTED,
+)
+
 SORT_ORDERS: dict[str, ColumnElement[Any]] = {
-    "artist": Album.artist_sort_key.asc(),
+    "artist": ARTIST_PREFIX,
     "title": Album.title_sort_key.asc(),
     "newest": Album.release_year.desc().nulls_last(),
     "oldest": Album.release_year.asc().nulls_last(),
 }
+TIE_BREAKERS = (Album.artist_sort_key, Album.release_year, Album.title_sort_key, Album.id)
 
 
 @dataclass(frozen=True)
 class AlbumPage:
-    albums: Sequence[RowMapping]
+    albums: Sequence[AlbumRow]
+    # The albums that match the search only through their tracks. They follow the other matches.
+    track_match_ids: set[str]
     pagination: Pagination
     # By list, regardless of the search and the format filter.
     album_counts: dict[str, int]
 
 
 def get_album_page(session: Session, owner_id: UUID, query: ListQuery) -> AlbumPage:
-    """Return a page of matches. Albums that match only through a track follow the others."""
-    words = sorted(set(normalize_text(query.q).split()), key=len, reverse=True)
-    is_match = and_(
-        Album.list == query.list,
-        true() if query.format == "all" else Album.format == query.format,
-        _match_words(words, Album.search_text, Album.track_search_text),
-    )
-    collection_count, wishlist_count, match_count = session.execute(
-        select(
-            func.count().filter(Album.list == "collection"),
-            func.count().filter(Album.list == "wishlist"),
-            func.count().filter(is_match),
-        ).where(_match_owner(owner_id))
-    ).one()
+    counts = _count_albums(session, owner_id)
     page_size = PRINT_PAGE_SIZE if query.view == "print" else PAGE_SIZE
-    pagination = Pagination(match_count, page_size, query.page)
-
-    is_track_match = _match_words(words, Album.search_text).is_(False).label("is_track_match")
-    albums = session.execute(
-        select(*LIST_COLUMNS, is_track_match)
-        .where(_match_owner(owner_id), is_match)
-        .order_by(is_track_match, SORT_ORDERS[query.sort], *DEFAULT_ORDER)
-        .offset(pagination.offset)
-        .limit(min(page_size, match_count))
+    pagination = Pagination(counts[query.list, query.format], page_size, query.page)
+    words = sorted(set(normalize_text(query.q).split()), key=len, reverse=True)
+    statement = _select_match_ids(owner_id, query, words)
+    matches = session.execute(statement.offset(pagination.offset).limit(page_size)).all()
+    if not matches and pagination.number > 1:
+        return get_album_page(session, owner_id, query.model_copy(update={"page": 1}))
+    if words:
+        pagination = replace(pagination, item_count=matches[0].match_count if matches else 0)
+    return AlbumPage(
+        albums=_load_albums(session, owner_id, [match.id for match in matches]),
+        track_match_ids={match.id for match in matches if words and match.is_track_match},
+        pagination=pagination,
+        album_counts={list_name: counts[list_name, "all"] for list_name in LIST_LABELS},
     )
-    album_counts = {"collection": collection_count, "wishlist": wishlist_count}
-    return AlbumPage(albums.mappings().all(), pagination, album_counts)
 
 
 def find_album(
     session: Session, owner_id: UUID, album_id: str, include_personal_fields: bool
-) -> RowMapping | None:
+) -> AlbumRow | None:
     if "\x00" in album_id:
         return None
     statement = select(Album.__table__) if include_personal_fields else select(*PUBLIC_COLUMNS)
     result = session.execute(statement.where(_match_owner(owner_id), Album.id == album_id))
-    return result.mappings().one_or_none()
+    return result.one_or_none()
 
 
 def is_cover_listed(session: Session, owner_id: UUID, cover_key: str) -> bool:
@@ -98,13 +119,45 @@ def is_cover_listed(session: Session, owner_id: UUID, cover_key: str) -> bool:
     return session.scalar(statement.limit(1)) is not None
 
 
+def _count_albums(session: Session, owner_id: UUID) -> Counter[tuple[str, str]]:
+    """Count by list and format. The format "all" holds the total of a list."""
+    statement = select(Album.list, Album.format, func.count()).where(_match_owner(owner_id))
+    counts: Counter[tuple[str, str]] = Counter()
+    for list_name, format_name, count in session.execute(statement.group_by("list", "format")):
+        counts.update({(list_name, format_name): count, (list_name, "all"): count})
+    return counts
+
+
+def _select_match_ids(
+    owner_id: UUID, query: ListQuery, words: list[str]
+) -> Select[*tuple[Any, ...]]:
+    """Select only ids, so that the sort of a large list fits in memory."""
+    statement = select(Album.id).where(_match_owner(owner_id), Album.list == query.list)
+    if query.format != "all":
+        statement = statement.where(Album.format == query.format)
+    order = (SORT_ORDERS[query.sort], *TIE_BREAKERS)
+    if not words:
+        return statement.order_by(*order)
+    is_track_match = not_(_match_words(words, Album.search_text)).label("is_track_match")
+    return (
+        statement.add_columns(is_track_match, func.count().over().label("match_count"))
+        .where(_match_words(words, Album.search_text, Album.track_search_text))
+        .order_by(is_track_match, *order)
+    )
+
+
+def _load_albums(session: Session, owner_id: UUID, album_ids: list[str]) -> list[AlbumRow]:
+    positions = {album_id: position for position, album_id in enumerate(album_ids)}
+    has_id = Album.id == any_(literal(album_ids, ARRAY(Text)))
+    albums = session.execute(select(*LIST_COLUMNS).where(Album.owner_id == owner_id, has_id))
+    return sorted(albums, key=lambda album: positions[album.id])
+
+
 def _match_owner(owner_id: UUID) -> ColumnElement[bool]:
     return and_(Album.owner_id == owner_id, IS_LISTED)
 
 
 def _match_words(words: list[str], *columns: InstrumentedAttribute[str]) -> ColumnElement[bool]:
     """Return the condition that each of `words` occurs in one of `columns`."""
-    conditions = [
-        or_(*(column.contains(word, autoescape=True) for column in columns)) for word in words
-    ]
-    return and_(true(), *conditions)
+    conditions = [or_(*(func.strpos(column, word) > 0 for column in columns)) for word in words]
+    return and_(*conditions)

@@ -11,7 +11,7 @@ from gatefold.web.formatting import format_count, format_total_time
 Track = dict[str, Any]
 
 # "A1", "B" or "AA2": the side, then the optional number within it.
-SIDE_PATTERN = re.compile(r"([A-Z])\1?(?![A-Z])")
+SIDE_PATTERN = re.compile(r"[A-Z]{1,2}(?![A-Z])")
 
 
 @dataclass(frozen=True)
@@ -20,19 +20,18 @@ class TrackGroup:
     tracks: list[Track]
 
 
-def group_tracks(tracks: Sequence[Track]) -> list[TrackGroup]:
-    """Group by side if every track has one, or else by disc if there are several."""
-    has_sides = all(map(_get_side, tracks))
-    has_several_discs = len({track["disc"] for track in tracks}) > 1
+def group_tracks(tracks: Sequence[Track], album_format: str) -> list[TrackGroup]:
+    """Group by vinyl side where the printed number has one, and otherwise by disc."""
+    has_several_discs = any(track["disc"] > 1 for track in tracks)
 
-    def get_group_key(track: Track) -> tuple[int, str]:
-        if has_sides:
-            return track["disc"], f"Side {_get_side(track)}"
-        return track["disc"], f"Disc {track['disc']}" if has_several_discs else "Tracks"
+    def get_group_title(track: Track) -> str:
+        if album_format == "vinyl" and (side := _get_side(track)):
+            return f"Side {side}"
+        return f"Disc {track['disc']}" if has_several_discs else "Tracks"
 
     ordered_tracks = sorted(tracks, key=lambda track: (track["disc"], track["position"]))
-    groups = groupby(ordered_tracks, get_group_key)
-    return [TrackGroup(title, list(group)) for (_, title), group in groups]
+    groups = groupby(ordered_tracks, get_group_title)
+    return [TrackGroup(title, list(group)) for title, group in groups]
 
 
 def summarize_tracks(tracks: Sequence[Track]) -> str:
@@ -41,7 +40,7 @@ def summarize_tracks(tracks: Sequence[Track]) -> str:
     lengths = [track["lengthSec"] for track in tracks if track.get("lengthSec") is not None]
     if not lengths:
         return track_count
-    suffix = " (incomplete)" if len(lengths) < len(tracks) else ""
+    suffix = " · incomplete" if len(lengths) < len(tracks) else ""
     return f"{track_count} · {format_total_time(sum(lengths))}{suffix}"
 
 

@@ -6,11 +6,10 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response, abort, make_response, render_template, request, url_for
-from sqlalchemy import RowMapping
 
 from gatefold.database import db
 from gatefold.media.responses import send_cover
-from gatefold.share.albums import find_album, get_album_page, is_cover_listed
+from gatefold.share.albums import AlbumRow, find_album, get_album_page, is_cover_listed
 from gatefold.share.list_query import (
     FORMAT_LABELS,
     LIST_LABELS,
@@ -40,10 +39,10 @@ class Viewer:
         blueprint_name = "owner" if self.is_owner else "shared"
         return url_for(f"{blueprint_name}.{view_name}", slug=self.slug, **values)
 
-    def build_cover_url(self, album: RowMapping) -> str | None:
-        if album["custom_cover_key"]:
-            return self.build_url("get_cover", key=album["custom_cover_key"])
-        cover_url: str = album["cover_url"] or ""
+    def build_cover_url(self, album: AlbumRow) -> str | None:
+        if album.custom_cover_key:
+            return self.build_url("get_cover", key=album.custom_cover_key)
+        cover_url: str = album.cover_url or ""
         return cover_url if cover_url.lower().startswith(("https://", "http://")) else None
 
     def render_list(self) -> Response:
@@ -65,8 +64,8 @@ class Viewer:
             query,
             album=album,
             cover_url=self.build_cover_url(album),
-            track_groups=group_tracks(album["tracks"]),
-            track_summary=summarize_tracks(album["tracks"]),
+            track_groups=group_tracks(album.tracks, album.format),
+            track_summary=summarize_tracks(album.tracks),
         )
 
     def send_cover(self, key: str) -> Response:

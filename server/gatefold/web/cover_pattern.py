@@ -66,6 +66,10 @@ LAYOUTS = [
     ("M12 48a32 32 0 0 1 64 0z", "M24 52a32 32 0 0 0 64 0z"),
 ]
 
+SVG_BY_PALETTE_AND_LAYOUT = [
+    [SVG_TEMPLATE.format(colors=colors, paths=paths) for paths in LAYOUTS] for colors in PALETTES
+]
+
 
 def _hash_text(text: str) -> int:
     """Return the 32-bit FNV-1a hash of the code points of `text`."""
@@ -77,6 +81,4 @@ def _hash_text(text: str) -> int:
 
 def render_cover_pattern(artist: str, title: str) -> Markup:
     name_hash = _hash_text(f"{artist}\n{title}")
-    return SVG_TEMPLATE.format(
-        colors=PALETTES[(name_hash >> 16) % len(PALETTES)], paths=LAYOUTS[name_hash % len(LAYOUTS)]
-    )
+    return SVG_BY_PALETTE_AND_LAYOUT[(name_hash >> 16) % len(PALETTES)][name_hash % len(LAYOUTS)]

@@ -119,6 +119,20 @@ def test_page_number_gives_the_nearest_page(open_shared_page, page, expected_tit
 
 
 @pytest.mark.usefixtures("numbered_albums")
+def test_page_beyond_the_matches_gives_the_first_page(add_album, open_shared_page):
+    add_album(title="Match")
+
+    assert get_titles(open_shared_page(q="match", page=2)) == ["Match"]
+
+
+def test_artist_that_expands_when_normalized_is_listed(add_album, open_shared_page):
+    artist = "".join(chr(0xFD50 + index % 60) + "\ufdfa" for index in range(100))
+    add_album(artist=artist)
+
+    assert find_texts(open_shared_page(), "album-artist") == [artist]
+
+
+@pytest.mark.usefixtures("numbered_albums")
 def test_next_page_keeps_the_search_filter_and_sort(open_shared_page, share_path):
     response = open_shared_page(q="miles", format="vinyl", sort="title")
 

@@ -14,7 +14,7 @@ from tests.factories import build_track
             [(1, "A1"), (1, "a2"), (1, "B"), (2, "C1")],
             [("Side A", 2), ("Side B", 1), ("Side C", 1)],
         ),
-        ([(1, "CD1"), (1, "Video")], [("Tracks", 2)]),
+        ([(1, "1a"), (1, "Video")], [("Tracks", 2)]),
     ],
 )
 def test_tracks_are_grouped_by_side_or_disc(discs_and_numbers, expected_groups):
@@ -23,14 +23,22 @@ def test_tracks_are_grouped_by_side_or_disc(discs_and_numbers, expected_groups):
         for position, (disc, printed_number) in enumerate(discs_and_numbers, start=1)
     ]
 
-    assert [(group.title, len(group.tracks)) for group in group_tracks(tracks)] == expected_groups
+    groups = group_tracks(tracks, "vinyl")
+
+    assert [(group.title, len(group.tracks)) for group in groups] == expected_groups
+
+
+def test_cd_has_no_sides():
+    (group,) = group_tracks([build_track(printedNumber="CD1")], "cd")
+
+    assert group.title == "Tracks"
 
 
 @pytest.mark.parametrize(
     ("lengths", "expected_summary"),
     [
         ([3000, 725], "2 tracks · 1:02:05"),
-        ([562, None], "2 tracks · 0:09:22 (incomplete)"),
+        ([562, None], "2 tracks · 0:09:22 · incomplete"),
         ([None], "1 track"),
     ],
 )

@@ -44,7 +44,7 @@
         <span class="album-title">{{ album.title }}</span>
         <span class="album-artist">{{ album.artist }}</span>
         <span class="album-pressing">{{ (album.label, album.catalog_number, album.country, album.edition) | select | join(" · ") }}</span>
-        <span class="album-release">{{ (FORMAT_LABELS[album.format], album.release_year, album.is_track_match and "Track match") | select | join(" · ") }}</span>
+        <span class="album-release">{{ (FORMAT_LABELS[album.format], album.release_year, album.id in track_match_ids and "Track match") | select | join(" · ") }}</span>
     </a></li>
     {% endfor %}
 </ul>
