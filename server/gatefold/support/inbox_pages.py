@@ -10,7 +10,6 @@ from gatefold.live_updates import emit_to_account, emit_to_device
 from gatefold.support import agents, inbox, service
 from gatefold.support.forms import ReplyForm
 from gatefold.support.models import Agent, Conversation
-from gatefold.support.schemas import NewSupportMessage
 from gatefold.web.forms import SignInForm
 from gatefold.web.headers import allow_own_scripts
 from gatefold.web.pages import create_page_blueprint
@@ -97,8 +96,7 @@ def send_reply(conversation_id: int) -> ResponseReturnValue:
     form = ReplyForm()
     if not form.validate():
         return render_inbox(conversation, form), 422
-    draft = NewSupportMessage(id=form.data["message_id"], body=form.data["body"])
-    service.add_message(db.session, conversation, draft, agent)
+    service.add_message(db.session, conversation, form.build_message(), agent)
     db.session.commit()
     notify_author(conversation)
     return redirect(url_for(".show_inbox", conversation_id=conversation.id), 303)

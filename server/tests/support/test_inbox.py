@@ -55,6 +55,15 @@ def test_form_submitted_twice_sends_one_reply(agent_browser, device, thread_path
     assert get_bodies(device) == ["Question", "Answer"]
 
 
+def test_form_submitted_with_new_text_sends_both_replies(agent_browser, device, thread_path):
+    fields = read_hidden_fields(agent_browser, thread_path)
+
+    for body in ("Answer", "Correction"):
+        agent_browser.post(thread_path, data=fields | {"body": body})
+
+    assert get_bodies(device) == ["Question", "Answer", "Correction"]
+
+
 def test_reply_to_a_claimed_thread_reaches_the_account(agent_browser, client, device, thread_path):
     claim_thread(client, device)
 

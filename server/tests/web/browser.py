@@ -17,7 +17,7 @@ def submit_form(browser, page_path, action_path=None, **fields):
 
 def read_hidden_fields(browser, page_path):
     html = browser.get(page_path).text
-    return dict(re.findall(r'name="(csrf_token|message_id)"[^>]* value="([^"]+)"', html))
+    return dict(re.findall(r'name="(csrf_token|nonce)"[^>]* value="([^"]+)"', html))
 
 
 def sign_in_owner(browser, email, password=PASSWORD):

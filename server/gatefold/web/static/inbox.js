@@ -50,10 +50,23 @@ const refreshPage = async () => {
     setTimeout(refreshPage, REFRESH_INTERVAL_MS);
 };
 
-document.querySelector('.composer')?.addEventListener('keydown', (event) => {
-    if (event.key === 'Enter' && (event.ctrlKey || event.metaKey)) {
-        event.currentTarget.requestSubmit();
-    }
-});
+const enhanceComposer = (composer) => {
+    const confirmDiscardingDraft = (event) => {
+        if (composer.elements.body.value.trim()) {
+            event.preventDefault();
+        }
+    };
+    window.addEventListener('beforeunload', confirmDiscardingDraft);
+    composer.addEventListener('submit', () => {
+        window.removeEventListener('beforeunload', confirmDiscardingDraft);
+    });
+    composer.addEventListener('keydown', (event) => {
+        if (event.key === 'Enter' && (event.ctrlKey || event.metaKey)) {
+            composer.requestSubmit();
+        }
+    });
+};
+
+document.querySelectorAll('.composer').forEach(enhanceComposer);
 localizeTimes(document);
 setTimeout(refreshPage, REFRESH_INTERVAL_MS);

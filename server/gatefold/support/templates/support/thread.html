@@ -40,7 +40,7 @@
     </div>
     <form class="composer" method="post">
         {{ csrf_field() }}
-        {{ form.message_id() }}
+        {{ form.nonce() }}
         {{ form.body.label(class="visually-hidden") }}
         {{ input(form.body, placeholder="Write a reply", rows=2) }}
         <button class="button button-primary" aria-label="Send reply" title="Send (Ctrl+Enter)">{{ icon("arrow-up") }}</button>
