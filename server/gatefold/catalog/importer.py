@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from gatefold.catalog.release import InvalidReleaseError, Release
 from gatefold.catalog.storage import save_releases
 
-BATCH_SIZE = 2_000
+BATCH_SIZE = 1_000
 MAX_REPORTED_ERROR_COUNT = 10
 
 ReleaseParser = Callable[[bytes], Release | None]

@@ -1,6 +1,5 @@
 """The provider-neutral release record, and the cleanup that makes it addable as an album."""
 
-import re
 from collections import Counter
 from dataclasses import dataclass, replace
 from typing import Literal, NamedTuple
@@ -17,8 +16,6 @@ MAX_TRACK_LENGTH_SEC = 359_999
 MIN_RELEASE_YEAR = 1900
 
 ReleaseFormat = Literal["cd", "vinyl"]
-
-_WHITESPACE_OR_CONTROL_PATTERN = re.compile(r"[\s\x00-\x1f\x7f]+")
 
 
 class InvalidReleaseError(ValueError):
@@ -71,7 +68,7 @@ def clean_release(release: Release) -> Release:
     if artist is None or title is None:
         raise InvalidReleaseError("artist and title must not be blank")
     if _clean_text(release.source_id) != release.source_id:
-        raise InvalidReleaseError(f"id must be 1 to {MAX_TEXT_LENGTH} printable characters")
+        raise InvalidReleaseError(f"id must be 1 to {MAX_TEXT_LENGTH} characters, trimmed")
     valid_years = range(MIN_RELEASE_YEAR, get_current_time().year + 2)
     return replace(
         release,
@@ -112,9 +109,9 @@ def _clean_tracks(tracks: tuple[Track, ...], album_artist: str) -> tuple[Track, 
 
 
 def _clean_text(text: str | None, max_length: int = MAX_TEXT_LENGTH) -> str | None:
-    if text is None:
+    if not text:
         return None
-    return _WHITESPACE_OR_CONTROL_PATTERN.sub(" ", text).strip()[:max_length].rstrip() or None
+    return " ".join(text.replace("\0", " ").split())[:max_length].rstrip() or None
 
 
 def _clean_texts(texts: tuple[str, ...]) -> tuple[str, ...]:

@@ -11,8 +11,9 @@ from sqlalchemy.orm import Session, aliased
 from gatefold.catalog.models import CatalogAlbum, CatalogRelease
 from gatefold.catalog.release import ReleaseFormat, Track
 from gatefold.catalog.schemas import MAX_OFFSET, LookupQuery, LookupResponse, LookupResult
-from gatefold.catalog.search.albums import parse_search_query, search_albums
+from gatefold.catalog.search.albums import search_albums
 from gatefold.catalog.search.paging import select_pressing_ranges
+from gatefold.catalog.search.query import parse_search_query
 from gatefold.catalog.search.ranking import AlbumRanker, match_lexemes
 from gatefold.catalog.search.terms import normalize_catalog_number
 
@@ -48,8 +49,8 @@ def look_up_releases(
 
 
 def _find_by_barcode(session: Session, query: LookupQuery) -> Sequence[CatalogRelease]:
-    statement = _select_pressings(query.format).where(CatalogRelease.barcode == query.barcode)
-    return session.scalars(statement.offset(query.offset).limit(_ROW_LIMIT)).all()
+    parameters = {"barcode": query.barcode, "offset": query.offset}
+    return session.scalars(_select_pressings_by_barcode(query.format), parameters).all()
 
 
 def _find_by_catalog_number(session: Session, query: LookupQuery) -> Sequence[CatalogRelease]:
@@ -85,6 +86,16 @@ def _select_pressings(release_format: ReleaseFormat | None) -> Select[CatalogRel
 
 
 @cache
+def _select_pressings_by_barcode(release_format: ReleaseFormat | None) -> Select[CatalogRelease]:
+    return (
+        _select_pressings(release_format)
+        .where(CatalogRelease.barcode == bindparam("barcode"))
+        .offset(bindparam("offset"))
+        .limit(_ROW_LIMIT)
+    )
+
+
+@cache
 def _select_pressings_in_ranges(release_format: ReleaseFormat | None) -> Select[CatalogRelease]:
     arrays = [
         cast(bindparam(name), ARRAY(BigInteger)) for name in ("album_ids", "offsets", "limits")
@@ -110,7 +121,7 @@ def _select_pressings_in_ranges(release_format: ReleaseFormat | None) -> Select[
 
 def _build_result(release: CatalogRelease, cover_url_template: str | None) -> LookupResult:
     fields = {name: getattr(release, name) for name in LookupResult.model_fields}
-    fields["tracks"] = [Track(*values)._asdict() for values in release.tracks]
+    fields["tracks"] = [dict(zip(Track._fields, track, strict=True)) for track in release.tracks]
     if release.cover_url is None and cover_url_template is not None:
         escaped_id = quote(release.source_id, safe="")
         fields["cover_url"] = cover_url_template.replace("{sourceId}", escaped_id)

@@ -27,7 +27,12 @@ _SECONDARY_SORT_OFFSET = 10_000
 # Writers take turns, so that the counts of an album are exact. Readers are not blocked.
 _LOCK_CATALOG = text("SELECT pg_advisory_xact_lock(hashtext('catalog'))")
 
+# Every search scans the pending entries of a GIN index. With the default of 4 MB, searches are many
+# times slower while an import runs.
+_LIMIT_PENDING_ENTRIES = text("SET LOCAL gin_pending_list_limit = '128kB'")
+
 # All parts of one statement read the same snapshot, so `previous` holds the replaced rows.
+# Scalar subqueries probe the primary key; a join may be planned as a scan of the whole table.
 _UPSERT_RELEASES = text("""
     WITH written AS (
         INSERT INTO catalog_releases AS stored
@@ -43,8 +48,9 @@ _UPSERT_RELEASES = text("""
         WHERE stored::text <> excluded::text
         RETURNING source_id, album_id
     )
-    SELECT source_id, written.album_id, previous.album_id
-    FROM written LEFT JOIN catalog_releases AS previous USING (source_id)
+    SELECT source_id, album_id, (
+        SELECT album_id FROM catalog_releases AS previous WHERE source_id = written.source_id
+    ) FROM written
 """)
 
 # Recounts the releases of each album and adds lexemes to it. Returns the ids of new albums.
@@ -62,7 +68,7 @@ _UPSERT_ALBUMS = text("""
             cd_count = excluded.cd_count, vinyl_count = excluded.vinyl_count
         RETURNING id
     )
-    SELECT id FROM written WHERE NOT EXISTS (SELECT FROM catalog_albums WHERE id = written.id)
+    SELECT id FROM written WHERE (SELECT id FROM catalog_albums WHERE id = written.id) IS NULL
 """)
 
 _UPSERT_TERMS = text("""
@@ -79,6 +85,7 @@ def save_releases(session: Session, releases: Iterable[Release]) -> None:
     """
     releases_by_id = {release.source_id: release for release in releases}
     session.execute(_LOCK_CATALOG)
+    session.execute(_LIMIT_PENDING_ENTRIES)
     release_rows = map(_build_release_row, releases_by_id.values())
     written_rows = session.execute(_UPSERT_RELEASES, _encode_rows(release_rows))
 
@@ -120,7 +127,7 @@ class _AlbumEntry:
     def _add_name(self, field: Field, name: str, *, is_alias: bool = False) -> None:
         words = split_words(name)
         terms = extract_terms(words)
-        self.terms.update(terms)
+        self.terms.update(terms, words)
         self.lexemes.update(map(field.format_term_lexeme, terms))
         if not is_alias:
             self.lexemes.add(field.format_key_lexeme(build_name_key(words)))

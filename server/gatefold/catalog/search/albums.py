@@ -1,23 +1,16 @@
 """The stages of an album search: as typed, with typos corrected, without trailing words."""
 
+from dataclasses import replace
+
 from gatefold.catalog.models import POPULARITY_TIERS
+from gatefold.catalog.search.query import SearchQuery, parse_search_query
 from gatefold.catalog.search.ranking import AlbumMatch, AlbumRanker
-from gatefold.catalog.search.rules import (
-    NameQuery,
-    SearchQuery,
-    build_rules,
-    build_trailing_words_rule,
-)
+from gatefold.catalog.search.rules import build_trailing_words_rule
 from gatefold.catalog.search.spelling import generate_corrected_queries
-from gatefold.catalog.search.terms import Field, compute_album_id, split_words
+from gatefold.catalog.search.terms import compute_album_id
 
 # A query that matches fewer releases may be a misspelling that an obscure album happens to share.
 MIN_CONCLUSIVE_RELEASE_COUNT = 3
-
-
-def parse_search_query(artist: str, title: str) -> SearchQuery:
-    words_by_field = {Field.ARTIST: split_words(artist), Field.TITLE: split_words(title)}
-    return {field: NameQuery(words) for field, words in words_by_field.items() if words}
 
 
 def search_albums(ranker: AlbumRanker, artist: str, title: str) -> list[AlbumMatch]:
@@ -25,13 +18,13 @@ def search_albums(ranker: AlbumRanker, artist: str, title: str) -> list[AlbumMat
     query = parse_search_query(artist, title)
     if not query:
         return []
-    matches = ranker.find_matches(build_rules(query))
+    matches = ranker.find_matches(query)
     if not matches:
         return _find_approximate_matches(ranker, query)
     if len(query) == 1 and not _is_conclusive(matches):
         album_ids = {match.album_id for match in matches}
         corrected_query = next(generate_corrected_queries(ranker.session, query))
-        popular_matches = ranker.find_matches(build_rules(corrected_query), POPULARITY_TIERS[:1])
+        popular_matches = ranker.find_matches(corrected_query, POPULARITY_TIERS[:1])
         return matches + [match for match in popular_matches if match.album_id not in album_ids]
     # Name keys ignore spaces and stop words, so the literal spelling decides between equal keys.
     literal_album_id = compute_album_id(artist, title)
@@ -44,7 +37,10 @@ def _is_conclusive(matches: list[AlbumMatch]) -> bool:
 
 
 def _find_approximate_matches(ranker: AlbumRanker, query: SearchQuery) -> list[AlbumMatch]:
+    # A query that matches albums in the other format is spelled correctly.
+    if ranker.release_format and replace(ranker, release_format=None, limit=1).find_matches(query):
+        return []
     for corrected_query in generate_corrected_queries(ranker.session, query):
-        if matches := ranker.find_matches(build_rules(corrected_query)):
+        if matches := ranker.find_matches(corrected_query):
             return matches
-    return ranker.find_matches([build_trailing_words_rule(query)]) if len(query) > 1 else []
+    return ranker.apply_rules([build_trailing_words_rule(query)]) if len(query) > 1 else []

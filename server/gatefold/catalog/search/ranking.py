@@ -12,8 +12,11 @@ from sqlalchemy.orm import Session
 
 from gatefold.catalog.models import POPULARITY_TIERS, CatalogAlbum, PopularityTier
 from gatefold.catalog.release import ReleaseFormat
-from gatefold.catalog.search.rules import MatchRule
+from gatefold.catalog.search.prefilter import build_prefilter
+from gatefold.catalog.search.query import SearchQuery, match_any
+from gatefold.catalog.search.rules import MatchRule, build_rules
 
+_ROUNDING_TOLERANCE = 1e-9
 _PRESSING_COUNT_COLUMNS = {
     None: CatalogAlbum.release_count,
     "cd": CatalogAlbum.cd_count,
@@ -37,7 +40,15 @@ class AlbumRanker:
     limit: int
 
     def find_matches(
-        self, rules: list[MatchRule], tiers: Sequence[PopularityTier] = POPULARITY_TIERS
+        self, query: SearchQuery, tiers: Sequence[PopularityTier] = POPULARITY_TIERS
+    ) -> list[AlbumMatch]:
+        return self.apply_rules(build_rules(query), tiers, build_prefilter(self.session, query))
+
+    def apply_rules(
+        self,
+        rules: list[MatchRule],
+        tiers: Sequence[PopularityTier] = POPULARITY_TIERS,
+        prefilter: str | None = None,
     ) -> list[AlbumMatch]:
         """Return the best `limit` albums of `tiers`, in a total order that `limit` never changes.
 
@@ -46,23 +57,27 @@ class AlbumRanker:
         """
         matches: list[AlbumMatch] = []
         for tier in tiers:
-            if len(matches) == self.limit:
-                min_bonus = math.floor(matches[-1].score - math.log2(tier.max_release_count))
-                rules = [rule for rule in rules if rule.bonus >= min_bonus]
-            if not rules:
+            min_score = matches[-1].score if len(matches) == self.limit else -math.inf
+            min_bonus = min_score - math.log2(tier.max_release_count) - _ROUNDING_TOLERANCE
+            tier_rules = [rule for rule in rules if rule.bonus >= min_bonus]
+            if not tier_rules:
                 break
-            matches += self._query_tier(tier, rules)
+            matches += self._query_tier(
+                tier, tier_rules, prefilter if tier_rules == rules else None
+            )
             matches.sort(key=lambda match: (-match.score, match.lexeme_count, match.album_id))
             del matches[self.limit :]
         return matches
 
-    def _query_tier(self, tier: PopularityTier, rules: list[MatchRule]) -> list[AlbumMatch]:
+    def _query_tier(
+        self, tier: PopularityTier, rules: list[MatchRule], prefilter: str | None
+    ) -> list[AlbumMatch]:
         rows = self.session.execute(
             _build_statement(tier, len(rules), self.release_format),
             {
                 **{f"rule_{index}": rule.tsquery for index, rule in enumerate(rules)},
                 **{f"bonus_{index}": rule.bonus for index, rule in enumerate(rules)},
-                "any_rule": " | ".join(rule.tsquery for rule in rules),
+                "index_condition": prefilter or match_any(rule.tsquery for rule in rules),
                 "limit": self.limit,
             },
         )
@@ -89,7 +104,8 @@ def _build_statement(
     pressing_count = _PRESSING_COUNT_COLUMNS[release_format]
     return (
         select(CatalogAlbum.id, score, lexeme_count, pressing_count, rule_index)
-        .where(tier.condition, match_lexemes(bindparam("any_rule")), pressing_count > 0)
+        .where(tier.condition, match_lexemes(bindparam("index_condition")))
+        .where(pressing_count > 0, rule_index.is_not(None))
         .order_by(score.desc(), lexeme_count, CatalogAlbum.id)
         .limit(bindparam("limit"))
     )

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from gatefold.catalog.models import CatalogTerm
-from gatefold.catalog.search.rules import NameQuery, SearchQuery
+from gatefold.catalog.search.query import MAX_QUERY_TERM_COUNT, NameQuery, SearchQuery
 from gatefold.catalog.search.terms import (
     CORRECTABLE_TERM_LENGTHS,
     STOP_WORDS,
@@ -15,7 +15,8 @@ from gatefold.catalog.search.terms import (
     is_correctable,
 )
 
-MAX_CORRECTIONS_PER_TERM = 24
+# Shared by the terms of one query, because its cost grows with the total.
+MAX_CORRECTION_COUNT = 48
 
 
 def generate_corrected_queries(session: Session, query: SearchQuery) -> Iterator[SearchQuery]:
@@ -24,14 +25,19 @@ def generate_corrected_queries(session: Session, query: SearchQuery) -> Iterator
     The first corrects only the terms that no album has. The second allows for a typo that forms
     another word, or that is in a word too short to correct.
     """
-    terms = {term for name in query.values() for term in name.terms if is_correctable(term)}
+    terms = {
+        term
+        for name in query.values()
+        for term in [*name.terms, *name.words[:MAX_QUERY_TERM_COUNT]]
+        if is_correctable(term)
+    }
     vocabulary = _load_similar_terms(session, terms)
-    corrections = {term: _select_corrections(term, vocabulary) for term in terms}
-    unknown_term_corrections = {term: corrections[term] for term in terms.difference(vocabulary)}
+    unknown_term_corrections = _select_corrections(terms.difference(vocabulary), vocabulary)
     if any(unknown_term_corrections.values()):
         yield {
             field: NameQuery(name.words, unknown_term_corrections) for field, name in query.items()
         }
+    corrections = _select_corrections(terms, vocabulary)
     yield {
         field: NameQuery(_remove_minor_words(name.words), corrections)
         for field, name in query.items()
@@ -49,9 +55,19 @@ def _load_similar_terms(session: Session, terms: set[str]) -> list[str]:
     return list(session.scalars(statement))
 
 
-def _select_corrections(term: str, vocabulary: list[str]) -> list[str]:
+def _select_corrections(terms: set[str], vocabulary: list[str]) -> dict[str, list[str]]:
+    return {
+        term: _list_corrections(term, vocabulary)[: MAX_CORRECTION_COUNT // len(terms)]
+        for term in terms
+    }
+
+
+def _list_corrections(term: str, vocabulary: list[str]) -> list[str]:
     corrections = [candidate for candidate in vocabulary if _is_one_edit_apart(term, candidate)]
-    return corrections[:MAX_CORRECTIONS_PER_TERM]
+    if not corrections and term not in vocabulary:
+        # If a letter was typed for a space, as in "pinkbfloyd", a deletion matches the name key.
+        return build_spelling_keys(term)
+    return corrections
 
 
 def _remove_minor_words(words: list[str]) -> list[str]:

@@ -60,6 +60,10 @@ def remove_stop_words(words: Iterable[str]) -> list[str]:
     return [word for word in all_words if word not in STOP_WORDS] or all_words
 
 
+def is_bigram(term: str) -> bool:
+    return len(term) == 2 and _UNSEGMENTED_SCRIPT_PATTERN.fullmatch(term) is not None
+
+
 def is_correctable(term: str) -> bool:
     """Return whether `term` takes part in typo correction. Numbers are never corrected."""
     return len(term) in CORRECTABLE_TERM_LENGTHS and not term.isdigit()

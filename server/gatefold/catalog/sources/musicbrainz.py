@@ -18,6 +18,7 @@ _VINYL_PATTERN = re.compile(r"Vinyl|Flexi-disc|Phonograph record")
 # This medium repeats the tracks of the same disc's CD layer.
 _SACD_LAYER_PREFIX = "Hybrid SACD (SACD layer"
 _PLACEHOLDERS = {"[no label]", "[unknown]", "[none]", "none"}
+_EMPTY_RECORDING = RecordingDocument()
 
 
 def parse_musicbrainz_release(line: bytes) -> Release | None:
@@ -109,7 +110,7 @@ def _map_tracks(discs: list[MediumDocument]) -> Iterator[Track]:
     for disc, medium in enumerate(discs, start=1):
         tracks = filter(None, [medium.pregap, *(medium.tracks or [])])
         for position, track in enumerate(tracks, start=1):
-            recording = track.recording or RecordingDocument()
+            recording = track.recording or _EMPTY_RECORDING
             length_ms = track.length or recording.length
             yield Track(
                 disc=disc,
