@@ -1,4 +1,4 @@
-import { io, type Socket } from 'socket.io-client';
+import { io } from 'socket.io-client';
 
 import type { LiveCredentials, LiveEvent, LiveUpdateService } from '../../types/services';
 
@@ -10,10 +10,11 @@ const LIVE_EVENTS: LiveEvent[] = [
     'support_changed',
 ];
 const MAX_RECONNECTION_DELAY_MS = 30_000;
+const REFUSAL_RETRY_DELAY_MS = 10_000;
 
 interface Connection {
-    socket: Socket;
     listeners: Set<(event: LiveEvent) => void>;
+    close(): void;
 }
 
 export const createLiveUpdateService = (apiUrl: string): LiveUpdateService => {
@@ -29,10 +30,29 @@ export const createLiveUpdateService = (apiUrl: string): LiveUpdateService => {
             reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
         });
         const listeners: Connection['listeners'] = new Set();
+        const emitEvent = (event: LiveEvent): void =>
+            listeners.forEach((listener) => listener(event));
         for (const event of LIVE_EVENTS) {
-            socket.on(event, () => listeners.forEach((listener) => listener(event)));
+            socket.on(event, () => emitEvent(event));
         }
-        return { socket, listeners };
+
+        // Socket.IO reconnects by itself after a network failure, but not after a refusal.
+        let retryTimer: ReturnType<typeof setTimeout> | undefined;
+        socket.on('connect_error', ({ message }) => {
+            if (message === 'unauthorized') {
+                emitEvent('disconnect');
+            } else if (!socket.active) {
+                retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
+            }
+        });
+
+        return {
+            listeners,
+            close() {
+                clearTimeout(retryTimer);
+                socket.disconnect();
+            },
+        };
     };
 
     return {
@@ -44,7 +64,7 @@ export const createLiveUpdateService = (apiUrl: string): LiveUpdateService => {
             return () => {
                 if (connection.listeners.delete(listener) && connection.listeners.size === 0) {
                     connections.delete(key);
-                    connection.socket.disconnect();
+                    connection.close();
                 }
             };
         },

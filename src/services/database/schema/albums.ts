@@ -51,5 +51,8 @@ export const albums = sqliteTable(
         index('albums_conflict_copies')
             .on(table.originalAlbumId)
             .where(sql`original_album_id IS NOT NULL`),
+        index('albums_custom_covers')
+            .on(table.customCoverKey, table.syncState)
+            .where(sql`custom_cover_key IS NOT NULL`),
     ],
 );

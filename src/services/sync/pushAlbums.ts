@@ -1,0 +1,114 @@
+import { eq } from 'drizzle-orm';
+
+import type { Album } from '../../types/album';
+import type { SyncCursor } from '../../types/sync';
+import { ApiError } from '../../utils/errors';
+import { describeRejection } from '../../utils/syncRejection';
+import { isAnyOf } from '../database/bulkStatements';
+import type { SqlExecutor } from '../database/database';
+import { albums } from '../database/schema/albums';
+import type { BatchLimit } from './batchLimit';
+import { markCoversUnsynced } from './coverSync';
+import { countSendableAlbums, readPushBatch, type PushBatch } from './pushBatch';
+import { storedCursor } from './syncCursor';
+import { verifyEpoch, type SyncRun } from './syncRun';
+import { CURRENT_REVISION_ID, readStoredRevisions, updateConflictStates } from './syncStates';
+import type { PushResponse } from './wireAlbums';
+
+const EMPTY_ACCOUNT_CURSOR = new Date(0).toISOString();
+
+/** Records `results` on the rows whose revision is still the one in `sentAlbums`. */
+const saveResults = async (
+    transaction: SqlExecutor,
+    ownerId: string,
+    sentAlbums: Album[],
+    results: PushResponse['results'],
+): Promise<void> => {
+    const storedRevisions = await readStoredRevisions(
+        transaction,
+        sentAlbums.map(({ id }) => id),
+    );
+    const acceptedIds: string[] = [];
+    for (const [index, { id, revisionIds }] of sentAlbums.entries()) {
+        if (storedRevisions.get(id)?.revisionId !== revisionIds[0]) {
+            continue;
+        }
+        const { status, error } = results[index];
+        if (status === 'accepted') {
+            acceptedIds.push(id);
+        } else {
+            const syncError = describeRejection(error);
+            await transaction.update(albums).set({ syncError }).where(eq(albums.id, id));
+        }
+    }
+    await transaction
+        .update(albums)
+        .set({ ownerId, syncState: 'synced', syncedRevisionId: CURRENT_REVISION_ID })
+        .where(isAnyOf(albums.id, acceptedIds));
+    await updateConflictStates(transaction);
+};
+
+/** A cursor that was current before the push skips the pushed rows, which the phone already has. */
+const getCursorAfterPush = (
+    { lastPulledAt }: SyncCursor,
+    { writtenRange }: PushResponse,
+): string | null =>
+    writtenRange?.since === (lastPulledAt ?? EMPTY_ACCOUNT_CURSOR)
+        ? writtenRange.lastPulledAt
+        : lastPulledAt;
+
+const saveResponse = (run: SyncRun, batch: PushBatch, response: PushResponse): Promise<void> =>
+    run.commitChanges(async (transaction, cursor) => {
+        verifyEpoch(cursor, response.syncEpoch);
+        await saveResults(transaction, cursor.ownerId, batch.albums, response.results);
+        await markCoversUnsynced(transaction, response.missingCoverKeys);
+        await storedCursor.write(transaction, {
+            ...cursor,
+            syncEpoch: response.syncEpoch,
+            lastPulledAt: getCursorAfterPush(cursor, response),
+        });
+    });
+
+const sendBatch = async (
+    run: SyncRun,
+    batch: PushBatch,
+    limit: BatchLimit,
+): Promise<PushResponse> => {
+    try {
+        return await run.sendRequest((client, init) =>
+            client.POST('/sync/push', {
+                ...init,
+                body: { albums: batch.albums },
+                bodySerializer: () => batch.body,
+            }),
+        );
+    } catch (error) {
+        if (error instanceof ApiError && error.kind === 'timeout') {
+            limit.halveSize(batch.albums.length);
+        }
+        throw error;
+    }
+};
+
+/** Sends each pending row once. A row that is edited meanwhile stays pending for the next sync. */
+export const pushAlbums = async (run: SyncRun, limit: BatchLimit): Promise<void> => {
+    const totalCount = await countSendableAlbums(run.executor);
+    let completedCount = 0;
+    let batch = await readPushBatch(run.executor, 0, limit.getSize());
+    try {
+        while (batch) {
+            run.reportProgress({ phase: 'push', completedCount, totalCount });
+            const [response, nextBatch] = await Promise.all([
+                sendBatch(run, batch, limit),
+                readPushBatch(run.executor, batch.lastRowId, limit.getSize()),
+            ]);
+            await saveResponse(run, batch, response);
+            completedCount += batch.albums.length;
+            batch = nextBatch;
+        }
+    } finally {
+        if (completedCount > 0) {
+            run.albums.emitChange({ origin: 'sync', albums: [] });
+        }
+    }
+};

@@ -1,0 +1,102 @@
+import { ApiError } from '../../utils/errors';
+
+/** Lets a series of edits travel in one push. */
+export const EDIT_DELAY_MS = 500;
+export const INITIAL_RETRY_DELAY_MS = 2_000;
+export const MAX_RETRY_DELAY_MS = 120_000;
+
+/** Runs one sync at a time, and repeats a failed one with exponential backoff. */
+export interface SyncScheduler {
+    /** Resolves, and never rejects, once a sync that started after this call has ended. */
+    requestSync(): Promise<void>;
+    /** Syncs shortly, or with the retry that is already scheduled. */
+    scheduleSync(): void;
+    /** Starts the scheduled sync, if there is one, without waiting. */
+    flushSchedule(): void;
+    /** Aborts the running sync, and drops the queued and the scheduled one. */
+    cancelSync(): void;
+}
+
+interface SyncSchedulerOptions {
+    runSync(signal: AbortSignal): Promise<void>;
+    /** A scheduled sync is dropped if this is false when it is due. */
+    canSync(): boolean;
+}
+
+const getRetryDelay = (error: unknown, failureCount: number): number => {
+    const backoff = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+    // Jitter keeps the phones from returning all at once after an outage.
+    const jitteredBackoff = backoff * (1 - Math.random() / 4);
+    const retryAfterSeconds = error instanceof ApiError ? error.refusal?.retryAfterSeconds : 0;
+    return Math.max(jitteredBackoff, (retryAfterSeconds ?? 0) * 1000);
+};
+
+export const createSyncScheduler = ({ runSync, canSync }: SyncSchedulerOptions): SyncScheduler => {
+    let controller = new AbortController();
+    let lastRun = Promise.resolve();
+    let isRunQueued = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let failureCount = 0;
+
+    const clearTimer = (): void => {
+        clearTimeout(timer);
+        timer = undefined;
+    };
+
+    const startTimer = (delay: number): void => {
+        clearTimer();
+        timer = setTimeout(() => {
+            clearTimer();
+            if (canSync()) {
+                void requestSync();
+            }
+        }, delay);
+    };
+
+    const executeRun = async (signal: AbortSignal): Promise<void> => {
+        if (signal.aborted) {
+            return;
+        }
+        isRunQueued = false;
+        clearTimer();
+        try {
+            await runSync(signal);
+            failureCount = 0;
+        } catch (error) {
+            if (!signal.aborted) {
+                failureCount += 1;
+                startTimer(getRetryDelay(error, failureCount));
+            }
+        }
+    };
+
+    const requestSync = (): Promise<void> => {
+        if (!isRunQueued) {
+            const { signal } = controller;
+            isRunQueued = true;
+            lastRun = lastRun.then(() => executeRun(signal));
+        }
+        return lastRun;
+    };
+
+    return {
+        requestSync,
+        scheduleSync() {
+            if (timer === undefined) {
+                startTimer(EDIT_DELAY_MS);
+            }
+        },
+        flushSchedule() {
+            if (timer !== undefined) {
+                void requestSync();
+            }
+        },
+        cancelSync() {
+            controller.abort();
+            controller = new AbortController();
+            isRunQueued = false;
+            failureCount = 0;
+            clearTimer();
+        },
+    };
+};
