@@ -47,7 +47,7 @@ export interface RejectedAlbum extends AlbumSummary, Pick<Album, 'syncError'> {}
 export interface Conflict {
     album: Album;
     /** The versions that lost to `album`, newest first. */
-    copies: Album[];
+    copies: [Album, ...Album[]];
 }
 
 export interface DuplicatePair {

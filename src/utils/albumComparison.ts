@@ -12,9 +12,9 @@ import { formatPrice } from './price';
 
 /** Every field of an album, in the order of a comparison. */
 export const FIELD_LABELS: Record<keyof AlbumFields, string> = {
+    list: 'List',
     artist: 'Artist',
     title: 'Title',
-    list: 'List',
     format: 'Format',
     rating: 'Rating',
     notes: 'Notes',
@@ -48,7 +48,7 @@ export interface Difference {
 const formatField = (album: Album, field: keyof AlbumFields): string | null => {
     switch (field) {
         case 'list':
-            return LIST_LABELS[album.list];
+            return album.deleted ? 'Deleted' : LIST_LABELS[album.list];
         case 'format':
             return FORMAT_LABELS[album.format];
         case 'rating':

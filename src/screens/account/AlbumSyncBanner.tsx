@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../components';
+import { useConflict } from '../../hooks/account/useSyncReview';
 import type { Album } from '../../types/album';
 
 /** Tells that the server rejected `album`, or that it has a conflict. */
 export const AlbumSyncBanner = ({ album }: { album: Album }): ReactElement | null => {
     const navigation = useNavigation();
+    // An album that is pending or local can have a live copy too.
+    const { data: conflict } = useConflict(album.id);
 
     if (album.syncError !== null) {
         return (
@@ -19,7 +22,7 @@ export const AlbumSyncBanner = ({ album }: { album: Album }): ReactElement | nul
             />
         );
     }
-    if (album.syncState === 'conflict') {
+    if (album.syncState === 'conflict' || conflict) {
         return (
             <Banner
                 tone="accent"

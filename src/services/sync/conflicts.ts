@@ -27,13 +27,16 @@ export const readConflict = async (
     executor: SqlExecutor,
     albumId: string,
 ): Promise<Conflict | null> => {
-    const copies = await executor
+    const [newestCopy, ...olderCopies] = await executor
         .select()
         .from(albums)
         .where(and(IS_LIVE_COPY, eq(albums.originalAlbumId, albumId)))
         .orderBy(desc(albums.updatedAt));
-    const [album] = copies.length > 0 ? await readAlbums(executor, [albumId]) : [];
-    return album ? { album, copies } : null;
+    if (!newestCopy) {
+        return null;
+    }
+    const [album] = await readAlbums(executor, [albumId]);
+    return album ? { album, copies: [newestCopy, ...olderCopies] } : null;
 };
 
 const getContent = ({

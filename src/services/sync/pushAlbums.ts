@@ -30,14 +30,14 @@ const saveResults = async (
     );
     const acceptedIds: string[] = [];
     for (const [index, { id, revisionIds }] of sentAlbums.entries()) {
-        if (storedRevisions.get(id)?.revisionId !== revisionIds[0]) {
+        const result = results[index];
+        if (!result || storedRevisions.get(id)?.revisionId !== revisionIds[0]) {
             continue;
         }
-        const { status, error } = results[index];
-        if (status === 'accepted') {
+        if (result.status === 'accepted') {
             acceptedIds.push(id);
         } else {
-            const syncError = describeRejection(error);
+            const syncError = describeRejection(result.error);
             await transaction.update(albums).set({ syncError }).where(eq(albums.id, id));
         }
     }

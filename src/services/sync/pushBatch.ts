@@ -41,17 +41,19 @@ export const readPushBatch = async (
 
     const documents: string[] = [];
     let bodyLength = 0;
-    for (const { album } of rows) {
+    let lastRowId = afterRowId;
+    for (const { rowId, album } of rows) {
         const document = JSON.stringify(toPushedAlbum(album));
         bodyLength += document.length;
         if (bodyLength > MAX_BODY_LENGTH && documents.length > 0) {
             break;
         }
         documents.push(document);
+        lastRowId = rowId;
     }
     return {
         albums: rows.slice(0, documents.length).map(({ album }) => album),
         body: `{"albums":[${documents.join(',')}]}`,
-        lastRowId: rows[documents.length - 1].rowId,
+        lastRowId,
     };
 };

@@ -7,8 +7,8 @@ export const MAX_RETRY_DELAY_MS = 120_000;
 
 /** Runs one sync at a time, and repeats a failed one with exponential backoff. */
 export interface SyncScheduler {
-    /** Resolves, and never rejects, once a sync that started after this call has ended. */
-    requestSync(): Promise<void>;
+    /** Resolves with whether the first sync that starts after this call succeeded. */
+    requestSync(): Promise<boolean>;
     /** Syncs shortly, or with the retry that is already scheduled. */
     scheduleSync(): void;
     /** Starts the scheduled sync, if there is one, without waiting. */
@@ -33,7 +33,7 @@ const getRetryDelay = (error: unknown, failureCount: number): number => {
 
 export const createSyncScheduler = ({ runSync, canSync }: SyncSchedulerOptions): SyncScheduler => {
     let controller = new AbortController();
-    let lastRun = Promise.resolve();
+    let lastRun = Promise.resolve(true);
     let isRunQueued = false;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let failureCount = 0;
@@ -53,24 +53,26 @@ export const createSyncScheduler = ({ runSync, canSync }: SyncSchedulerOptions):
         }, delay);
     };
 
-    const executeRun = async (signal: AbortSignal): Promise<void> => {
+    const executeRun = async (signal: AbortSignal): Promise<boolean> => {
         if (signal.aborted) {
-            return;
+            return false;
         }
         isRunQueued = false;
         clearTimer();
         try {
             await runSync(signal);
             failureCount = 0;
+            return true;
         } catch (error) {
             if (!signal.aborted) {
                 failureCount += 1;
                 startTimer(getRetryDelay(error, failureCount));
             }
+            return false;
         }
     };
 
-    const requestSync = (): Promise<void> => {
+    const requestSync = (): Promise<boolean> => {
         if (!isRunQueued) {
             const { signal } = controller;
             isRunQueued = true;

@@ -25,5 +25,5 @@ export const toSyncedAlbum = (album: PulledAlbum, ownerId: string): Album => ({
     tracks: album.tracks.map((track) => ({ albumId: album.id, ...track })),
     syncState: 'synced',
     syncError: null,
-    syncedRevisionId: album.revisionIds[0],
+    syncedRevisionId: album.revisionIds[0] ?? null,
 });

@@ -18,8 +18,8 @@ export const SYNC_QUERY_KEY = 'sync';
 
 export interface AccountRuntime extends AccountActions, Startable {
     syncStore: StoreApi<SyncActivity>;
-    /** Resolves when a new sync has ended. A failure is reported in `syncStore`. */
-    syncNow(): Promise<void>;
+    /** Runs a new sync and resolves with whether it succeeded. `syncStore` has the error. */
+    syncNow(): Promise<boolean>;
 }
 
 export const createAccountRuntime = async (core: CoreRuntime): Promise<AccountRuntime> => {
@@ -75,7 +75,7 @@ export const createAccountRuntime = async (core: CoreRuntime): Promise<AccountRu
         async syncNow() {
             // Space may have become free since the server refused a cover.
             await requeueRejectedCovers(database.executor).catch(logError);
-            await scheduler.requestSync();
+            return scheduler.requestSync();
         },
         start: () => startSyncTriggers(core, scheduler, refreshAccount),
     };

@@ -65,6 +65,7 @@ CREATE TABLE `albums` (
 CREATE INDEX `albums_sync_state` ON `albums` (`sync_state`);--> statement-breakpoint
 CREATE INDEX `albums_deleted` ON `albums` (`updated_at`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `albums_conflict_copies` ON `albums` (`original_album_id`) WHERE original_album_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `albums_custom_covers` ON `albums` (`custom_cover_key`,`sync_state`) WHERE custom_cover_key IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `app_state` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
@@ -82,4 +83,13 @@ CREATE TABLE `scan_items` (
 	`pressing_index` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `scan_items_barcode_unique` ON `scan_items` (`barcode`);
+CREATE UNIQUE INDEX `scan_items_barcode_unique` ON `scan_items` (`barcode`);--> statement-breakpoint
+CREATE TABLE `duplicate_candidates` (
+	`phone_album_id` text PRIMARY KEY NOT NULL,
+	`account_album_id` text
+);
+--> statement-breakpoint
+CREATE TABLE `synced_covers` (
+	`key` text PRIMARY KEY NOT NULL,
+	`error` text
+);
