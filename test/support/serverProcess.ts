@@ -1,44 +1,27 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-
 import { getDevServerCommand } from '../../dev/scripts/devServerCommand';
+import { startLineProcess } from './lineProcess';
 
-const URL_LINE_PATTERN = /^Gatefold server: (\S+)$/;
-const MAX_LOG_LENGTH = 4_000;
+const URL_PREFIX = 'Gatefold server: ';
 
 export interface ServerProcess {
     url: string;
-    stop(): Promise<void>;
+    stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Starts the real server on a free loopback port, with a database that `stop` drops. */
-export const startServer = async (): Promise<ServerProcess> => {
-    const child = spawn(`${getDevServerCommand('127.0.0.1', 0)} --temporary-database`, {
-        shell: true,
-        env: { ...process.env, RATELIMIT_ENABLED: 'false' },
-    });
-    const exit = once(child, 'close');
-    let errorLog = '';
-    child.stderr.on('data', (chunk) => {
-        errorLog = `${errorLog}${chunk}`.slice(-MAX_LOG_LENGTH);
-    });
+interface ServerOptions {
+    port?: number;
+    /** Keeps the data when the server stops. By default, it is temporary. */
+    storage?: { DATABASE_URL: string; MEDIA_DIRECTORY: string };
+}
 
-    const url = await new Promise<string>((resolve, reject) => {
-        createInterface(child.stdout).on('line', (line) => {
-            const match = URL_LINE_PATTERN.exec(line);
-            if (match) {
-                resolve(match[1]);
-            }
-        });
-        exit.then(([code]) => reject(new Error(`Server exited with code ${code}: ${errorLog}`)));
-    });
-
-    return {
-        url,
-        async stop() {
-            child.kill();
-            await exit;
-        },
-    };
+/** Starts the real server on loopback, by default on a free port. */
+export const startServer = async ({
+    port = 0,
+    storage,
+}: ServerOptions = {}): Promise<ServerProcess> => {
+    const server = startLineProcess(
+        `${getDevServerCommand('127.0.0.1', port)} ${storage ? '' : '--temporary-database'}`,
+        { ...storage, RATELIMIT_ENABLED: 'false' },
+    );
+    return { url: (await server.readLine()).replace(URL_PREFIX, ''), stop: server.sendSignal };
 };

@@ -13,7 +13,10 @@ interface SignOut {
 }
 
 const buildConfirmation = (unsentCount: number): ConfirmationRequest => ({
-    title: unsentCount > 0 ? `Sign out with ${formatCount(unsentCount, 'unsent change')}?` : 'Sign out?',
+    title:
+        unsentCount > 0
+            ? `Sign out with ${formatCount(unsentCount, 'unsent change')}?`
+            : 'Sign out?',
     message:
         unsentCount > 0
             ? "Your albums stay on this phone, but your account won't have your latest changes."

@@ -1,8 +1,4 @@
-import type {
-    AccountApi,
-    PasswordChange,
-    PasswordReset,
-} from '../../services/account/accountApi';
+import type { AccountApi, PasswordChange, PasswordReset } from '../../services/account/accountApi';
 import {
     attachAlbums,
     countUnchangedAlbums,

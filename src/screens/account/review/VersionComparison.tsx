@@ -65,7 +65,11 @@ export const VersionComparison = ({
                     </AppText>
                 }
                 renderItem={({ item }) => (
-                    <DifferenceRow difference={item} albums={albums} selectedIndex={selectedIndex} />
+                    <DifferenceRow
+                        difference={item}
+                        albums={albums}
+                        selectedIndex={selectedIndex}
+                    />
                 )}
             />
             <BottomBar>{renderActions(albums[selectedIndex])}</BottomBar>
