@@ -1,5 +1,6 @@
 import { getDevServerCommand } from '../../dev/scripts/devServerCommand';
 import { startLineProcess } from './lineProcess';
+import type { StorageSettings } from './sync/serverStorage';
 
 const URL_PREFIX = 'Gatefold server: ';
 
@@ -11,7 +12,7 @@ export interface ServerProcess {
 interface ServerOptions {
     port?: number;
     /** Keeps the data when the server stops. By default, it is temporary. */
-    storage?: { DATABASE_URL: string; MEDIA_DIRECTORY: string };
+    storage?: StorageSettings;
 }
 
 /** Starts the real server on loopback, by default on a free port. */

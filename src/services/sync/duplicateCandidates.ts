@@ -13,7 +13,11 @@ const { phoneAlbumId, accountAlbumId } = duplicateCandidates;
 const phoneListings = alias(albumListings, 'phone_listings');
 const accountAlbums = alias(albums, 'account_albums');
 
-const HAS_SAME_BARCODE = eq(albumListings.barcode, phoneListings.barcode);
+// The unary plus makes SQLite use the barcode index, not one on `list`.
+const HAS_SAME_BARCODE = and(
+    eq(sql`+${albumListings.list}`, phoneListings.list),
+    eq(albumListings.barcode, phoneListings.barcode),
+);
 const HAS_SAME_NAME = and(
     eq(albumListings.list, phoneListings.list),
     eq(albumListings.artistKey, phoneListings.artistKey),

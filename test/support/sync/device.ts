@@ -6,10 +6,10 @@ import { createRuntime, type Runtime } from '../../../src/store/runtime/runtime'
 import type { AlbumChanges, AlbumDraft } from '../../../src/types/album';
 import type { Services, SqliteConnection } from '../../../src/types/services';
 import type { AccountSwitchPrompt, Credentials } from '../../../src/types/session';
-import { seedDatabase } from '../../../dev/browser/seedDatabase';
 import { buildDraft } from '../factories';
 import { createFakeFlag } from '../fakePlatform';
 import { createTestServices } from '../testServices';
+import { insertAlbums } from './insertAlbums';
 
 /** Replaces one request. `forwardRequest` sends it to the server. */
 export type Interceptor = (
@@ -71,8 +71,8 @@ export const launchDevice = async (apiUrl: string, options: DeviceOptions = {}) 
             await connection.execute('ROLLBACK');
         };
     };
-    await seedDatabase(connection, options.drafts ?? [], services);
     await openApp();
+    await insertAlbums(runtime!, options.drafts ?? []);
 
     const restartApp = () => closeApp().then(openApp);
     const getAlbum = async (albumId: string) => (await runtime.albums.getAlbum(albumId))!;

@@ -1,20 +1,18 @@
 import type { PullResponse } from '../../../src/services/sync/wireAlbums';
-import { PYTHON_COMMAND, startLineProcess } from '../lineProcess';
 import { createServerAccount, requestJson, type TestAccount } from '../serverAccounts';
 import { startServer, type ServerProcess } from '../serverProcess';
 import { launchDevice, type Device, type DeviceOptions } from './device';
+import { createServerStorage, type ServerStorage } from './serverStorage';
 
 /** Runs one real server for the calling test file, and closes the devices of each test. */
 export const setUpSyncServer = () => {
     const devices: Device[] = [];
-    let storageProcess: ReturnType<typeof startLineProcess>;
-    let storage: { DATABASE_URL: string; MEDIA_DIRECTORY: string };
+    let storage: ServerStorage;
     let server: ServerProcess;
 
     beforeAll(async () => {
-        storageProcess = startLineProcess(`${PYTHON_COMMAND} test/support/sync/hold_storage.py`);
-        storage = JSON.parse(await storageProcess.readLine());
-        server = await startServer({ storage });
+        storage = await createServerStorage();
+        server = await startServer({ storage: storage.settings });
     });
 
     const closeDevices = () => Promise.all(devices.splice(0).map((device) => device.closeApp()));
@@ -22,7 +20,7 @@ export const setUpSyncServer = () => {
 
     afterAll(async () => {
         await server?.stop();
-        await storageProcess.closeInput();
+        await storage?.deleteStorage();
     });
 
     const createAccount = () => createServerAccount(server.url);
@@ -72,19 +70,22 @@ export const setUpSyncServer = () => {
                 body: { currentPassword: password, newPassword: password },
             }),
         backUpAlbums: () =>
-            storageProcess.exchangeLine(
+            storage.executeSql(
                 'DROP TABLE IF EXISTS backup; CREATE TEMPORARY TABLE backup AS TABLE albums',
             ),
         /** Returns the albums to the last backup, loses every cover, and changes the epoch. */
         async restoreBackup() {
-            await storageProcess.exchangeLine(
+            await storage.executeSql(
                 'DELETE FROM covers; DELETE FROM albums; INSERT INTO albums TABLE backup',
             );
             await rotateEpoch();
         },
         killProcess: () => server.stop('SIGKILL'),
         async restartProcess() {
-            server = await startServer({ storage, port: Number(new URL(server.url).port) });
+            server = await startServer({
+                storage: storage.settings,
+                port: Number(new URL(server.url).port),
+            });
         },
     };
 };
