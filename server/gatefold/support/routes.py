@@ -1,4 +1,7 @@
 import re
+from collections.abc import Callable
+from functools import wraps
+from typing import Any
 
 from apiflask import APIBlueprint
 from flask import request
@@ -38,6 +41,16 @@ def get_author() -> Author:
     raise ApiError(401, "unauthorized", f"Without a bearer token, {DEVICE_TOKEN_RULE}")
 
 
+def pass_author(view: Callable[..., Any]) -> Callable[..., Any]:
+    """Authenticate before `input` validates the body, and pass `author` to the view."""
+
+    @wraps(view)
+    def call_view() -> Any:
+        return view(author=get_author())
+
+    return call_view
+
+
 def serialize_message(message: Message, author: Author) -> SupportMessage:
     return SupportMessage(
         id=message.id,
@@ -49,23 +62,23 @@ def serialize_message(message: Message, author: Author) -> SupportMessage:
 
 
 @blueprint.get("/messages")
+@pass_author
 @blueprint.output(SupportThread)
 @blueprint.doc(security=BEARER_OR_DEVICE_SECURITY)
-def list_messages() -> SupportThread:
+def list_messages(author: Author) -> SupportThread:
     """List the messages of the account or device, oldest first."""
-    author = get_author()
     messages = service.list_author_messages(db.session, author)
     return SupportThread(messages=[serialize_message(message, author) for message in messages])
 
 
 @blueprint.post("/messages")
 @limiter.limit(f"{MAX_WRITES_PER_MINUTE}/minute")
+@pass_author
 @blueprint.input(NewSupportMessage, arg_name="draft")
 @blueprint.output(SupportMessage)
 @blueprint.doc(security=BEARER_OR_DEVICE_SECURITY)
-def send_message(draft: NewSupportMessage) -> SupportMessage:
+def send_message(author: Author, draft: NewSupportMessage) -> SupportMessage:
     """Send a message to support. Repeating an `id` returns the stored message."""
-    author = get_author()
     message = service.add_author_message(db.session, author, draft)
     db.session.commit()
     if author.account_id:

@@ -4,7 +4,8 @@ from pathlib import Path
 from typing import Any
 
 import fontpkg
-from flask import Blueprint, Response, render_template, send_file, send_from_directory
+from apiflask import APIBlueprint
+from flask import Response, render_template, send_file, send_from_directory
 
 from gatefold.web.pages import create_page_blueprint
 
@@ -12,7 +13,7 @@ STATIC_DIRECTORY = Path(__file__).parent / "static"
 ASSET_MAX_AGE_SECONDS = 30 * 24 * 60 * 60
 
 home_blueprint = create_page_blueprint("web", __name__)
-assets_blueprint = Blueprint("assets", __name__, url_prefix="/assets")
+assets_blueprint = APIBlueprint("assets", __name__, url_prefix="/assets", enable_openapi=False)
 
 
 @home_blueprint.get("/")
