@@ -1,8 +1,107 @@
-import type { ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 
-import { Button, Sheet } from '../../components';
+import { AppText, Button, FormTextField, Sheet } from '../../components';
 import { useUndoableUpdate } from '../../hooks/add/useUndoableUpdate';
+import { useConfirmDiscard } from '../../hooks/useDiscardPrompt';
+import { useLocale } from '../../hooks/useLocale';
 import type { Album } from '../../types/album';
+import { formatCopyDetails } from '../../utils/ownershipLabels';
+import {
+    createPurchaseSchema,
+    getPurchaseFormValues,
+    type Purchase,
+} from '../../utils/purchaseForm';
+import { DateField } from '../albumForm/DateField';
+import { FieldRow } from '../albumForm/FieldRow';
+import { GradeField } from '../albumForm/GradeField';
+import { SuggestionChips } from '../albumForm/SuggestionChips';
+
+const GRADE_FIELDS = [
+    { name: 'mediaGrade', label: 'Media grade' },
+    { name: 'sleeveGrade', label: 'Sleeve grade' },
+] as const;
+
+interface PurchaseFormProps {
+    album: Album;
+    onDirtyChange: (isDirty: boolean) => void;
+    onSubmit: (purchase?: Purchase) => Promise<void>;
+}
+
+const PurchaseForm = ({ album, onDirtyChange, onSubmit }: PurchaseFormProps): ReactElement => {
+    const { decimalSeparator } = useLocale();
+    const { control, formState, handleSubmit, setValue } = useForm({
+        resolver: zodResolver(createPurchaseSchema(decimalSeparator)),
+        defaultValues: getPurchaseFormValues(album, decimalSeparator),
+    });
+    const storeText = useWatch({ control, name: 'purchaseStore' });
+    const { isDirty, isSubmitting } = formState;
+
+    useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+    return (
+        <>
+            <AppText color="textMuted" numberOfLines={3}>
+                Add what you know about your copy of “{album.title}”. All of it is optional.
+            </AppText>
+            <FieldRow>
+                <FormTextField
+                    control={control}
+                    name="purchasePrice"
+                    label={`Price (${album.currency})`}
+                    placeholder={formatCopyDetails(album)}
+                    inputMode="decimal"
+                />
+                <Controller
+                    control={control}
+                    name="purchaseDate"
+                    render={({ field }) => (
+                        <DateField
+                            label="Purchased"
+                            value={field.value}
+                            onChange={field.onChange}
+                        />
+                    )}
+                />
+            </FieldRow>
+            <FormTextField
+                control={control}
+                name="purchaseStore"
+                label="Store"
+                autoCapitalize="words"
+                returnKeyType="done"
+            />
+            <SuggestionChips
+                field="purchaseStore"
+                value={storeText}
+                onSelect={(store) => setValue('purchaseStore', store, { shouldDirty: true })}
+            />
+            <FieldRow>
+                {GRADE_FIELDS.map(({ name, label }) => (
+                    <Controller
+                        key={name}
+                        control={control}
+                        name={name}
+                        render={({ field }) => (
+                            <GradeField
+                                label={label}
+                                value={field.value}
+                                onChange={field.onChange}
+                            />
+                        )}
+                    />
+                ))}
+            </FieldRow>
+            <Button
+                label="Save and Move"
+                isLoading={isSubmitting}
+                onPress={handleSubmit((purchase) => onSubmit(purchase))}
+            />
+            <Button variant="text" label="Move Without Details" onPress={onSubmit} />
+        </>
+    );
+};
 
 interface MoveToCollectionSheetProps {
     album: Album;
@@ -16,16 +115,30 @@ export const MoveToCollectionSheet = ({
     onClose,
 }: MoveToCollectionSheetProps): ReactElement => {
     const updateAlbum = useUndoableUpdate();
+    const confirmDiscard = useConfirmDiscard();
+    const [isDirty, setIsDirty] = useState(false);
 
-    const moveAlbum = async (): Promise<void> => {
-        if (await updateAlbum(album.id, () => ({ list: 'collection' }), 'Moved to Collection')) {
+    const moveAlbum = async (purchase?: Purchase): Promise<void> => {
+        if (
+            await updateAlbum(
+                album.id,
+                () => ({ ...purchase, list: 'collection' }),
+                'Moved to Collection',
+            )
+        ) {
+            onClose();
+        }
+    };
+
+    const dismissSheet = async (): Promise<void> => {
+        if (!isDirty || (await confirmDiscard())) {
             onClose();
         }
     };
 
     return (
-        <Sheet isOpen={isOpen} title="Move to Collection" onClose={onClose}>
-            <Button label="Move Without Details" onPress={moveAlbum} />
+        <Sheet isOpen={isOpen} title="Move to Collection" onClose={dismissSheet}>
+            <PurchaseForm album={album} onDirtyChange={setIsDirty} onSubmit={moveAlbum} />
         </Sheet>
     );
 };

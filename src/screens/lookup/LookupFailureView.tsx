@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Button, StateView } from '../../components';
+import type { LookupFailure } from '../../types/scanQueue';
+import { getLookupFailure } from '../../utils/lookupFailure';
+
+export const OFFLINE_TITLE = 'Needs internet to fetch details';
+export const FAILURE_TITLE = "Couldn't reach the music database";
+export const NO_MATCH_TITLE = 'No match found';
+
+const FAILURE_MESSAGES: Record<LookupFailure, string> = {
+    unreachable: 'Check your connection and try again.',
+    rateLimited: "It's getting too many requests from your network. Try again in a minute.",
+};
+
+interface LookupFailureViewProps {
+    error: unknown;
+    isRetrying: boolean;
+    onRetry: () => void;
+    /** Buttons to show below Retry. */
+    children?: ReactNode;
+}
+
+export const LookupFailureView = ({
+    error,
+    isRetrying,
+    onRetry,
+    children,
+}: LookupFailureViewProps): ReactElement => (
+    <StateView
+        icon="warning-outline"
+        title={FAILURE_TITLE}
+        message={FAILURE_MESSAGES[getLookupFailure(error)]}
+    >
+        <Button label="Retry" isLoading={isRetrying} onPress={onRetry} />
+        {children}
+    </StateView>
+);

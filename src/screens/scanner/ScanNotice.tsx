@@ -1,0 +1,90 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, type IconName } from '../../components';
+import { useBarcodeMatches } from '../../hooks/add/useAlbumMatches';
+import { useHaptics } from '../../hooks/useFeedback';
+import { createThemedStyles, RADIUS, SPACING, type ColorRole } from '../../theme';
+import type { Album } from '../../types/album';
+import { formatBarcode } from '../../utils/barcode';
+import { joinDetails } from '../../utils/labels';
+import { formatCopyDetails, LISTED_TITLES } from '../../utils/ownershipLabels';
+import { LIST_MARKS } from '../lookup/listMarks';
+
+export interface BatchRead {
+    barcode: string;
+    wasAlreadyQueued: boolean;
+}
+
+interface Notice {
+    icon: IconName;
+    tone: ColorRole;
+    title: string;
+    details: string;
+}
+
+const buildNotice = ({ barcode, wasAlreadyQueued }: BatchRead, [album]: Album[]): Notice =>
+    album
+        ? {
+              ...LIST_MARKS[album.list],
+              title: LISTED_TITLES[album.list],
+              details: formatCopyDetails(album) || album.title,
+          }
+        : {
+              icon: wasAlreadyQueued ? 'layers-outline' : 'barcode-outline',
+              tone: 'text',
+              title: wasAlreadyQueued ? 'Already scanned' : 'Scanned',
+              details: formatBarcode(barcode),
+          };
+
+/** Reports the latest batch read by text, vibration and screen reader. */
+export const ScanNotice = ({ read }: { read: BatchRead }): ReactElement | null => {
+    const styles = useStyles();
+    const haptics = useHaptics();
+    const albums = useBarcodeMatches(read.barcode);
+    const notice = albums && buildNotice(read, albums);
+    const announcement = notice && joinDetails([notice.title, notice.details]);
+    const isKnownBarcode = read.wasAlreadyQueued || !!albums?.length;
+
+    useEffect(() => {
+        if (announcement) {
+            haptics.play(isKnownBarcode ? 'warning' : 'impact');
+            AccessibilityInfo.announceForAccessibility(announcement);
+        }
+    }, [read, announcement, isKnownBarcode, haptics]);
+
+    if (!notice) {
+        return null;
+    }
+    return (
+        <View role="status" style={styles.notice}>
+            <Icon name={notice.icon} size={22} color={notice.tone} />
+            <View style={styles.text}>
+                <AppText variant="rowTitle" color={notice.tone}>
+                    {notice.title}
+                </AppText>
+                <AppText variant="secondary" numberOfLines={1}>
+                    {notice.details}
+                </AppText>
+            </View>
+        </View>
+    );
+};
+
+const useStyles = createThemedStyles((colors) =>
+    StyleSheet.create({
+        notice: {
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: SPACING.md,
+            paddingLeft: SPACING.lg,
+            paddingRight: SPACING.xl,
+            paddingVertical: 7,
+            borderRadius: RADIUS.pill,
+            borderWidth: 1,
+            borderColor: colors.border,
+            backgroundColor: colors.surface,
+        },
+        text: { flexShrink: 1 },
+    }),
+);
