@@ -1,8 +1,10 @@
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { RootStack } from './RootStack';
+import { UnlockScreen } from '../screens/unlock/UnlockScreen';
+import { RootStack, SLIDE_UP_OPTIONS } from './RootStack';
 
 export const settingsScreens = (
     <RootStack.Group>
         <RootStack.Screen name="Settings" component={SettingsScreen} />
+        <RootStack.Screen name="Unlock" component={UnlockScreen} options={SLIDE_UP_OPTIONS} />
     </RootStack.Group>
 );

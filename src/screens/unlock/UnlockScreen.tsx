@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import {
+    AppText,
+    BottomBar,
+    ListRow,
+    RowGroup,
+    Screen,
+    ScreenBody,
+    ScreenHeader,
+} from '../../components';
+import { useAlbumCounts } from '../../hooks/useAlbumQuery';
+import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
+import { useSessionStore } from '../../hooks/useSessionStore';
+import { SPACING } from '../../theme';
+import type { AlbumCounts } from '../../types/album';
+import { FREE_ALBUM_LIMIT } from '../../utils/limits';
+import { CoverStack } from './CoverStack';
+import { UnlockButtons } from './UnlockButtons';
+import { UnlockNotice } from './UnlockNotice';
+
+/** With larger text, a fixed footer would leave no room for the content. */
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
+
+const describeLimit = (counts?: AlbumCounts): string => {
+    const albumCount = counts ? counts.collection + counts.wishlist : 0;
+    const usage = albumCount > 0 ? `, and you have ${albumCount.toLocaleString()}` : '';
+    return `The free version holds ${FREE_ALBUM_LIMIT} albums${usage}. Unlock once to remove the limit.`;
+};
+
+export const UnlockScreen = (): ReactElement => {
+    const flow = usePurchaseFlow();
+    const { data: counts } = useAlbumCounts();
+    const isAccountUnlocked = useSessionStore((state) => state.account?.unlocked);
+    const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
+    const isUnlocked = flow.state === 'unlocked';
+    const footer = (
+        <>
+            <UnlockNotice state={flow.state} />
+            <UnlockButtons {...flow} />
+        </>
+    );
+    return (
+        <Screen>
+            <ScreenHeader leading="close" />
+            <ScreenBody
+                bottomInset={isFooterFixed ? SPACING.lg : undefined}
+                contentContainerStyle={styles.content}
+            >
+                <CoverStack hasCheckmark={isUnlocked} />
+                <View style={styles.introduction}>
+                    <AppText role="heading" aria-live="polite" variant="title" isCentered>
+                        {isUnlocked ? 'Gatefold is unlocked' : 'Room for every album'}
+                    </AppText>
+                    <AppText color="textMuted" isCentered>
+                        {isUnlocked
+                            ? 'Thank you. Add as many albums as you like.'
+                            : describeLimit(counts)}
+                    </AppText>
+                </View>
+                <RowGroup>
+                    <ListRow
+                        icon="infinite"
+                        title="Unlimited albums"
+                        subtitle="Collection and Wish List"
+                    />
+                    <ListRow
+                        icon="card-outline"
+                        title={isUnlocked ? 'Nothing more to pay' : 'Pay once'}
+                        subtitle="No subscription"
+                    />
+                    <ListRow
+                        icon="phone-portrait-outline"
+                        title="All your devices"
+                        subtitle={isAccountUnlocked ? 'Sign in on each one' : 'With a free account'}
+                    />
+                </RowGroup>
+                {!isFooterFixed && footer}
+            </ScreenBody>
+            {isFooterFixed && <BottomBar>{footer}</BottomBar>}
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { justifyContent: 'center' },
+    introduction: { gap: SPACING.sm, marginBottom: SPACING.xs },
+});
