@@ -52,15 +52,18 @@ export const loadEntitlementService = async ({
     let refusal: 'pending' | 'rejected' | null = null;
 
     const setRefusal = (value: typeof refusal): void => {
-        refusal = value;
-        onChange();
+        if (value !== refusal) {
+            refusal = value;
+            onChange();
+        }
     };
 
     const savePurchase = async (value: SavedPurchase | null): Promise<void> => {
         purchase = value;
+        refusal = null;
         // A full disk must not lock a paid user out. The store reports the purchase at each launch.
         await storedPurchase.write(database.executor, value).catch(logError);
-        setRefusal(null);
+        onChange();
     };
 
     const saveReceipt = async (receipt: Receipt): Promise<void> => {
