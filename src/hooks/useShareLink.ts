@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { changeShareLink, type ShareAction } from '../services/api/shareService';
 import type { ConfirmationRequest } from '../types/feedback';
+import { getErrorMessage } from '../utils/errors';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
 import { useSessionStore } from './useSessionStore';
@@ -19,6 +20,12 @@ const CONFIRMATIONS: Partial<Record<ShareAction, ConfirmationRequest>> = {
         message: 'The current link will stop working for everyone who has it.',
         confirmLabel: 'Create New Link',
     },
+};
+
+const FAILURE_MESSAGES: Record<ShareAction, string> = {
+    enable: "Your list isn't shared yet.",
+    disable: 'Your list is still shared.',
+    regenerate: 'The old link still works.',
 };
 
 interface ShareLink {
@@ -50,7 +57,8 @@ export const useShareLink = (): ShareLink => {
                 showToast({ message: 'New link created' });
             }
         },
-        onError: showError,
+        onError: (error, { action }) =>
+            showToast({ message: `${FAILURE_MESSAGES[action]} ${getErrorMessage(error)}`, tone: 'error' }),
         gcTime: 0,
     });
 

@@ -97,7 +97,7 @@ it('says when support is unreachable, and sends on Retry', async () => {
 
 it('asks for a sign-in when it has expired', async () => {
     const services = createTestServices();
-    await storeSession(services, { token: null });
+    await storeSession(services, { isExpired: true });
 
     await openHelp(services);
 
