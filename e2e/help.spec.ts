@@ -6,7 +6,11 @@ import { getButton, getText, openApp } from './support/app';
 import { openAgentPage, writeMessage } from './support/help';
 import { sendReply } from './support/web';
 
-test('a message written offline is sent on reconnect, and replies arrive live', async ({ page, context, browser }) => {
+test('a message written offline is sent on reconnect, and replies arrive live', async ({
+    page,
+    context,
+    browser,
+}) => {
     const question = `Where is order ${randomUUID()}?`;
     await openApp(page);
     await getButton(page, 'Help').click();

@@ -20,7 +20,10 @@ test.beforeEach(async ({ page }) => {
     await getShareSwitch(page).click();
 });
 
-test('acceptance 10: the link shows the list until sharing is turned off', async ({ page, browser }) => {
+test('acceptance 10: the link shows the list until sharing is turned off', async ({
+    page,
+    browser,
+}) => {
     const viewerPage = await browser.newPage();
     await viewerPage.goto(await copyLink(page));
     await expect(viewerPage.getByRole('link', { name: /Kind of Blue/ })).toBeVisible();

@@ -24,7 +24,10 @@ test('help conversation', async ({ page, context, browser }) => {
     await getButton(page, 'Back').click();
 
     const agentPage = await openAgentPage(browser, question);
-    await sendReply(agentPage, 'Open Search and type the catalog number from the spine. That finds the exact pressing.');
+    await sendReply(
+        agentPage,
+        'Open Search and type the catalog number from the spine. That finds the exact pressing.',
+    );
     await agentPage.close();
     await expect(getButton(page, 'Help, 1 unread reply')).toBeVisible();
     await saveScreenshot(page, 'help-unread');

@@ -7,7 +7,21 @@ import { getText, openApp } from '../support/app';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
 import { saveScreenshot, test } from '../support/screenshots';
 
-const SAMPLE_TITLES = ['The Wall', 'Rumours', 'OK Computer', 'Abbey Road', 'Hounds of Love', 'Kind of Blue', 'Homogenic', 'Bitches Brew', 'Thriller', 'Mezzanine', 'Upopo Sanke', 'Random Access Memories', 'Charm'];
+const SAMPLE_TITLES = [
+    'The Wall',
+    'Rumours',
+    'OK Computer',
+    'Abbey Road',
+    'Hounds of Love',
+    'Kind of Blue',
+    'Homogenic',
+    'Bitches Brew',
+    'Thriller',
+    'Mezzanine',
+    'Upopo Sanke',
+    'Random Access Memories',
+    'Charm',
+];
 const ALBUM_COUNT = 412;
 
 const openStats = async (page: Page, albums: AlbumDraft[]) => {
@@ -40,8 +54,20 @@ test('stats of a large collection', async ({ page }) => {
 test('stats with long names and several currencies', async ({ page }) => {
     const longName = 'An Orchestra, Its Choir'.padEnd(200, ' and Their Guests');
     await openStats(page, [
-        buildDraft({ artist: longName, title: longName, label: longName, releaseYear: 1927, purchasePrice: '12.50' }),
-        buildDraft({ artist: 'はっぴいえんど', title: '風街ろまん', releaseYear: 2021, purchasePrice: '1280000.00', currency: 'JPY' }),
+        buildDraft({
+            artist: longName,
+            title: longName,
+            label: longName,
+            releaseYear: 1927,
+            purchasePrice: '12.50',
+        }),
+        buildDraft({
+            artist: 'はっぴいえんど',
+            title: '風街ろまん',
+            releaseYear: 2021,
+            purchasePrice: '1280000.00',
+            currency: 'JPY',
+        }),
     ]);
     await getText(page, 'By decade').waitFor();
     await saveScreenshot(page, 'stats-edge-cases');

@@ -41,7 +41,9 @@ test('unlock purchase', async ({ page }) => {
     await page.route(VERIFY_URL, (route) => route.abort());
     await getButton(page, BUY_LABEL).click();
     await saveState(page, 'unverified', 'Paid, but not confirmed yet');
-    await page.route(VERIFY_URL, (route) => route.continue({ postData: { store: 'apple', receipt: 'invalid' } }));
+    await page.route(VERIFY_URL, (route) =>
+        route.continue({ postData: { store: 'apple', receipt: 'invalid' } }),
+    );
     await saveState(page, 'rejected', "Couldn't confirm your purchase");
     await page.unroute(VERIFY_URL);
     await getButton(page, 'Restore Purchase').click();

@@ -58,7 +58,10 @@ export const useShareLink = (): ShareLink => {
             }
         },
         onError: (error, { action }) =>
-            showToast({ message: `${FAILURE_MESSAGES[action]} ${getErrorMessage(error)}`, tone: 'error' }),
+            showToast({
+                message: `${FAILURE_MESSAGES[action]} ${getErrorMessage(error)}`,
+                tone: 'error',
+            }),
         gcTime: 0,
     });
 

@@ -1,6 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createJsonResponse, createRecordingNetwork, failRequest, refuseRequest } from '../support/recordingNetwork';
+import {
+    createJsonResponse,
+    createRecordingNetwork,
+    failRequest,
+    refuseRequest,
+} from '../support/recordingNetwork';
 import { enterText, pressButton, pressText, renderApp } from '../support/renderApp';
 import { storeSession } from '../support/storedSession';
 import { createTestServices } from '../support/testServices';
@@ -10,7 +15,12 @@ const SEND_ROUTE = 'POST /support/messages';
 const openHelp = async (services = createTestServices()) => {
     const thread: object[] = [];
     const appendMessage = (fields: object) =>
-        thread.push({ userId: null, fromSupport: false, sentAt: new Date().toISOString(), ...fields });
+        thread.push({
+            userId: null,
+            fromSupport: false,
+            sentAt: new Date().toISOString(),
+            ...fields,
+        });
     const network = createRecordingNetwork(async (request) => {
         if (request.method === 'GET') {
             return createJsonResponse({ messages: thread });

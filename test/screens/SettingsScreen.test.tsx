@@ -10,7 +10,10 @@ const pressControl = async (role: 'radio' | 'switch', name: string) =>
 const openSettings = async () => {
     const { services } = await renderApp();
     await pressButton('Settings');
-    return { readStoredSettings: async () => (await loadSettingsStore(services.settingsStorage)).getState() };
+    return {
+        readStoredSettings: async () =>
+            (await loadSettingsStore(services.settingsStorage)).getState(),
+    };
 };
 
 it.each([

@@ -10,7 +10,10 @@ const SHARED_ACCOUNT = { shareEnabled: true, shareSlug: 'first', shareUrl: SHARE
 
 const openAccount = async (session?: Parameters<typeof storeSession>[1]) => {
     const network = createRecordingNetwork();
-    const links = { copyLink: jest.fn(async () => undefined), shareLink: jest.fn(async () => undefined) };
+    const links = {
+        copyLink: jest.fn(async () => undefined),
+        shareLink: jest.fn(async () => undefined),
+    };
     const services = createTestServices({ fetch: network.fetch, links });
     await storeSession(services, session);
     await renderApp({ services });
@@ -21,7 +24,8 @@ const openAccount = async (session?: Parameters<typeof storeSession>[1]) => {
 
 it('shows the link once sharing is on', async () => {
     const { network, shareSwitch } = await openAccount();
-    network.handlers['POST /share'] = async () => createJsonResponse({ slug: 'first', url: SHARE_URL });
+    network.handlers['POST /share'] = async () =>
+        createJsonResponse({ slug: 'first', url: SHARE_URL });
 
     await fireEvent.press(shareSwitch);
 
@@ -54,7 +58,9 @@ it('still shows sharing as on when turning it off fails', async () => {
     await fireEvent.press(shareSwitch);
     await pressButton('Stop Sharing');
 
-    expect(await screen.findByText(/^Your list is still shared\. Couldn't reach/)).toBeOnTheScreen();
+    expect(
+        await screen.findByText(/^Your list is still shared\. Couldn't reach/),
+    ).toBeOnTheScreen();
     expect(shareSwitch).toBeChecked();
 });
 

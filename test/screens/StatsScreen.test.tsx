@@ -5,8 +5,22 @@ import { buildDraft, buildDrafts } from '../support/factories';
 import { pressButton, renderApp } from '../support/renderApp';
 
 const ALBUMS = [
-    buildDraft({ genre: 'Jazz', releaseYear: 1959, purchasePrice: '12.50', addedAt: '2020-06-15T12:00:00.000Z' }),
-    buildDraft({ artist: 'Björk', title: 'Homogenic', format: 'vinyl', genre: 'Electronic', label: 'Elektra', releaseYear: 1997, purchasePrice: '30.00', currency: 'EUR' }),
+    buildDraft({
+        genre: 'Jazz',
+        releaseYear: 1959,
+        purchasePrice: '12.50',
+        addedAt: '2020-06-15T12:00:00.000Z',
+    }),
+    buildDraft({
+        artist: 'Björk',
+        title: 'Homogenic',
+        format: 'vinyl',
+        genre: 'Electronic',
+        label: 'Elektra',
+        releaseYear: 1997,
+        purchasePrice: '30.00',
+        currency: 'EUR',
+    }),
 ];
 const TITLE_PATTERN = /^(Kind of Blue|Homogenic)$/;
 
@@ -21,15 +35,18 @@ it('is empty while only the wish list has albums', async () => {
     expect(await screen.findByText('No stats yet')).toBeVisible();
 });
 
-it.each(['1990s', 'Vinyl', 'Electronic', 'Björk', 'Elektra', '\\w+ 20\\d\\d'])('lists the albums of the bar %s', async (label) => {
-    await openStats([...ALBUMS, { ...ALBUMS[1], title: 'Post', list: 'wishlist' }]);
+it.each(['1990s', 'Vinyl', 'Electronic', 'Björk', 'Elektra', '\\w+ 20\\d\\d'])(
+    'lists the albums of the bar %s',
+    async (label) => {
+        await openStats([...ALBUMS, { ...ALBUMS[1], title: 'Post', list: 'wishlist' }]);
 
-    await pressButton(new RegExp(`^${label}, 1 album$`));
+        await pressButton(new RegExp(`^${label}, 1 album$`));
 
-    await screen.findByRole('button', { name: 'Back' });
-    expect(await screen.findByText('Homogenic')).toBeOnTheScreen();
-    expect(screen.queryByText(/^(Kind of Blue|Post)$/)).toBeNull();
-});
+        await screen.findByRole('button', { name: 'Back' });
+        expect(await screen.findByText('Homogenic')).toBeOnTheScreen();
+        expect(screen.queryByText(/^(Kind of Blue|Post)$/)).toBeNull();
+    },
+);
 
 it('shows a total per currency until Settings hides prices', async () => {
     await openStats(ALBUMS);

@@ -1,9 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createFakeBilling, FAKE_OUTCOME_KEY, type FakeBillingOutcome } from '../../dev/fakeBilling';
+import {
+    createFakeBilling,
+    FAKE_OUTCOME_KEY,
+    type FakeBillingOutcome,
+} from '../../dev/fakeBilling';
 import { buildDrafts } from '../support/factories';
 import { createMemoryStorage } from '../support/fakePlatform';
-import { createJsonResponse, createRecordingNetwork, failRequest, refuseRequest } from '../support/recordingNetwork';
+import {
+    createJsonResponse,
+    createRecordingNetwork,
+    failRequest,
+    refuseRequest,
+} from '../support/recordingNetwork';
 import { pressButton, renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
 
@@ -15,8 +24,14 @@ const openUnlock = async (initialOutcome: FakeBillingOutcome = 'success') => {
     const setOutcome = (outcome: FakeBillingOutcome) => storage.setItem(FAKE_OUTCOME_KEY, outcome);
     await setOutcome(initialOutcome);
     const network = createRecordingNetwork(async () => createJsonResponse({ unlocked: true }));
-    const services = createTestServices({ billing: createFakeBilling(storage), fetch: network.fetch });
-    await renderApp({ services, albums: [...buildDrafts(2), ...buildDrafts(1, { list: 'wishlist' })] });
+    const services = createTestServices({
+        billing: createFakeBilling(storage),
+        fetch: network.fetch,
+    });
+    await renderApp({
+        services,
+        albums: [...buildDrafts(2), ...buildDrafts(1, { list: 'wishlist' })],
+    });
     await pressButton('Settings');
     await pressButton(/^Unlock/);
     return { services, network, setOutcome };
@@ -69,14 +84,17 @@ it.each([
     ['failure', BUY_LABEL, "The purchase didn't go through"],
     ['failure', 'Restore Purchase', "Couldn't restore your purchase"],
     ['success', 'Restore Purchase', 'No purchase to restore'],
-] as const)('stays locked with a message after the outcome %s of %s', async (outcome, label, message) => {
-    await openUnlock(outcome);
+] as const)(
+    'stays locked with a message after the outcome %s of %s',
+    async (outcome, label, message) => {
+        await openUnlock(outcome);
 
-    await pressButton(label);
+        await pressButton(label);
 
-    expect(await screen.findByText(message)).toBeVisible();
-    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
-});
+        expect(await screen.findByText(message)).toBeVisible();
+        expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
+    },
+);
 
 it('unlocks by itself when a pending purchase is approved', async () => {
     const { services, setOutcome } = await openUnlock('pending');

@@ -48,7 +48,8 @@ const fetchBodies = async ({ token }: TestAccount) => {
     return messages.map(({ body }) => body);
 };
 
-const getUnreadCount = ({ support }: Runtime) => countUnreadReplies(support.supportStore.getState());
+const getUnreadCount = ({ support }: Runtime) =>
+    countUnreadReplies(support.supportStore.getState());
 
 describe('outbox', () => {
     it('makes no request and opens no socket for a signed-out device that never wrote', async () => {
@@ -128,7 +129,10 @@ describe('replies', () => {
         await sendAgentReply(server.url, question, 'Answer');
 
         services.liveUpdates.emitEvent('support_changed');
-        await waitForState(runtime.support.supportStore, (state) => countUnreadReplies(state) === 1);
+        await waitForState(
+            runtime.support.supportStore,
+            (state) => countUnreadReplies(state) === 1,
+        );
         await runtime.support.markRepliesRead();
 
         const restartedRuntime = await startRuntime(services);

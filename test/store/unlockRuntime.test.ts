@@ -1,4 +1,8 @@
-import { createFakeBilling, FAKE_OUTCOME_KEY, type FakeBillingOutcome } from '../../dev/fakeBilling';
+import {
+    createFakeBilling,
+    FAKE_OUTCOME_KEY,
+    type FakeBillingOutcome,
+} from '../../dev/fakeBilling';
 import { AUTOMATIC_REFUND_DELAY_MS } from '../../src/services/entitlementService';
 import type { Runtime } from '../../src/store/runtime/runtime';
 import type { Receipt } from '../../src/types/billing';
@@ -32,7 +36,8 @@ const createDevice = async (storeAccount = createMemoryStorage()) => {
         network,
         finishPurchase,
         emitReceipt: (receipt: Receipt) => subscribe.mock.lastCall![0](receipt),
-        setOutcome: (outcome: FakeBillingOutcome) => storeAccount.setItem(FAKE_OUTCOME_KEY, outcome),
+        setOutcome: (outcome: FakeBillingOutcome) =>
+            storeAccount.setItem(FAKE_OUTCOME_KEY, outcome),
     };
 };
 
@@ -97,7 +102,10 @@ describe('purchase', () => {
         const restartedRuntime = await startRuntime(services);
         await restartedRuntime.unlock.verifyPurchase();
 
-        expect(getEntitlement(restartedRuntime)).toMatchObject({ isUnlocked: true, source: 'store' });
+        expect(getEntitlement(restartedRuntime)).toMatchObject({
+            isUnlocked: true,
+            source: 'store',
+        });
     });
 
     it('unlocks at the next launch when a pending purchase was approved', async () => {
@@ -122,7 +130,10 @@ describe('purchase', () => {
 
     it('is restored on another device of the same store account', async () => {
         const storeAccount = createMemoryStorage();
-        const [first, second] = [await createDevice(storeAccount), await createDevice(storeAccount)];
+        const [first, second] = [
+            await createDevice(storeAccount),
+            await createDevice(storeAccount),
+        ];
         await first.runtime.unlock.buyUnlock();
 
         expect(await second.runtime.unlock.restorePurchase()).toBe('purchased');
@@ -151,7 +162,10 @@ describe('verification', () => {
 
         await runtime.unlock.buyUnlock();
 
-        expect(getEntitlement(runtime)).toMatchObject({ isUnlocked: false, receiptStatus: 'unverified' });
+        expect(getEntitlement(runtime)).toMatchObject({
+            isUnlocked: false,
+            receiptStatus: 'unverified',
+        });
         expect(finishPurchase).not.toHaveBeenCalled();
     });
 
@@ -160,7 +174,10 @@ describe('verification', () => {
 
         await emitReceipt({ transactionId: 'forged', store: 'apple', receipt: 'forged' });
 
-        expect(getEntitlement(runtime)).toMatchObject({ isUnlocked: false, receiptStatus: 'rejected' });
+        expect(getEntitlement(runtime)).toMatchObject({
+            isUnlocked: false,
+            receiptStatus: 'rejected',
+        });
         expect(finishPurchase).not.toHaveBeenCalled();
     });
 
@@ -204,7 +221,10 @@ describe('verification', () => {
         const restartedRuntime = await startRuntime(services);
         await restartedRuntime.unlock.verifyPurchase();
 
-        expect(getEntitlement(restartedRuntime)).toMatchObject({ isUnlocked: false, receiptStatus: 'none' });
+        expect(getEntitlement(restartedRuntime)).toMatchObject({
+            isUnlocked: false,
+            receiptStatus: 'none',
+        });
     });
 
     it('finishes the transaction again after finishing failed', async () => {
@@ -235,7 +255,10 @@ describe('account', () => {
     });
 
     it('receives an earlier purchase at sign-in, and a second account does not', async () => {
-        const accounts = [await createServerAccount(server.url), await createServerAccount(server.url)];
+        const accounts = [
+            await createServerAccount(server.url),
+            await createServerAccount(server.url),
+        ];
         const { runtime } = await createDevice();
         await runtime.unlock.buyUnlock();
 

@@ -19,7 +19,10 @@ export const storeSession = async (
     { isExpired = false, ...changes }: Partial<Account> & { isExpired?: boolean } = {},
 ) => {
     const { startSession, expireToken } = (await createRuntime(services)).sessionStore.getState();
-    await startSession({ token: TOKEN, account: { ...ACCOUNT, ...changes } }, async () => undefined);
+    await startSession(
+        { token: TOKEN, account: { ...ACCOUNT, ...changes } },
+        async () => undefined,
+    );
     if (isExpired) {
         await expireToken(TOKEN);
     }

@@ -28,8 +28,11 @@ export const createBackgroundSync = (
             }),
         canSync: () => canUseNetwork(connectivityStore.getState()),
     });
-    const requestSync = async (): Promise<void> =>
-        isStopped ? undefined : scheduler.requestSync();
+    const requestSync = async (): Promise<void> => {
+        if (!isStopped) {
+            await scheduler.requestSync();
+        }
+    };
 
     return {
         requestSync,

@@ -19,8 +19,16 @@ const readStats = async (albums: AlbumChanges[]) => readCollectionStats(await st
 describe('readCollectionStats', () => {
     it('leaves out the wish list and deleted albums', async () => {
         const { albums, database } = await startRuntime();
-        const details = { genre: 'Jazz', releaseYear: 1959, purchasePrice: '5.00', tracks: [buildTrack()] };
-        const [album] = await albums.addAlbums([buildDraft(details), buildDraft({ ...details, list: 'wishlist' })]);
+        const details = {
+            genre: 'Jazz',
+            releaseYear: 1959,
+            purchasePrice: '5.00',
+            tracks: [buildTrack()],
+        };
+        const [album] = await albums.addAlbums([
+            buildDraft(details),
+            buildDraft({ ...details, list: 'wishlist' }),
+        ]);
         await albums.deleteAlbums([album.id]);
 
         expect(await readCollectionStats(database.executor)).toEqual({
@@ -61,7 +69,9 @@ describe('readCollectionStats', () => {
     });
 
     it('groups known years by decade', async () => {
-        const { decades } = await readStats([1979, 1969, 1970, null].map((releaseYear) => ({ releaseYear })));
+        const { decades } = await readStats(
+            [1979, 1969, 1970, null].map((releaseYear) => ({ releaseYear })),
+        );
 
         expect(decades).toEqual([
             { decade: 1960, albumCount: 1 },
@@ -105,12 +115,19 @@ describe('countMonthlyAdditions', () => {
     it.each([
         [0, [1, 0, 0, 0, 1, 1], true],
         [1, [0, 0, 0, 0, 0, 1], false],
-    ])('splits page %i at local month boundaries', async (pageIndex, expectedCounts, hasEarlier) => {
-        const additions = await countMonthlyAdditions(await storeAlbums(albums), currentTime, pageIndex);
+    ])(
+        'splits page %i at local month boundaries',
+        async (pageIndex, expectedCounts, hasEarlier) => {
+            const additions = await countMonthlyAdditions(
+                await storeAlbums(albums),
+                currentTime,
+                pageIndex,
+            );
 
-        expect(additions.months.map(({ albumCount }) => albumCount)).toEqual(expectedCounts);
-        expect(additions.hasEarlierAdditions).toBe(hasEarlier);
-    });
+            expect(additions.months.map(({ albumCount }) => albumCount)).toEqual(expectedCounts);
+            expect(additions.hasEarlierAdditions).toBe(hasEarlier);
+        },
+    );
 });
 
 describe('readCollectionAlbum', () => {

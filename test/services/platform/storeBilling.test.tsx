@@ -29,7 +29,9 @@ jest.mock('expo-modules-core', () => {
 });
 
 const emitEvent = (name: 'purchase-updated' | 'purchase-error', payload: unknown) =>
-    [...mockListeners].forEach(({ eventName, listener }) => eventName === name && listener(payload));
+    [...mockListeners].forEach(
+        ({ eventName, listener }) => eventName === name && listener(payload),
+    );
 
 const answerRequest = (...event: Parameters<typeof emitEvent>) =>
     mockNativeModule.requestPurchase.mockImplementation(async () => emitEvent(...event));
@@ -48,7 +50,12 @@ const buildPurchase = (changes = {}) => {
         isAutoRenewing: false,
         ...(Platform.OS === 'ios'
             ? { store: 'apple', purchaseToken: 'header.payload.signature' }
-            : { store: 'google', purchaseToken: 'token', dataAndroid: '{ "a": 1 }', signatureAndroid: 'c2ln' }),
+            : {
+                  store: 'google',
+                  purchaseToken: 'token',
+                  dataAndroid: '{ "a": 1 }',
+                  signatureAndroid: 'c2ln',
+              }),
         ...changes,
     };
 };
@@ -69,7 +76,11 @@ beforeEach(() => {
 
 describe.each([
     ['ios', { store: 'apple', receipt: 'header.payload.signature' }, 'finishTransaction'],
-    ['android', { store: 'google', receipt: '{ "a": 1 }', signature: 'c2ln' }, 'acknowledgePurchaseAndroid'],
+    [
+        'android',
+        { store: 'google', receipt: '{ "a": 1 }', signature: 'c2ln' },
+        'acknowledgePurchaseAndroid',
+    ],
 ] as const)('on %s', (platform, expectedReceipt, finishMethod) => {
     selectPlatform(platform);
 
@@ -177,7 +188,9 @@ describe('on ios only', () => {
     });
 
     it('ignores a revoked purchase', async () => {
-        mockNativeModule.getAvailableItems.mockResolvedValue([buildPurchase({ revocationDateIOS: 2 })]);
+        mockNativeModule.getAvailableItems.mockResolvedValue([
+            buildPurchase({ revocationDateIOS: 2 }),
+        ]);
 
         expect(await createStoreBilling().findPurchase()).toEqual({ status: 'notOwned' });
     });
@@ -205,14 +218,17 @@ describe('on android only', () => {
     it.each([
         [false, [['token']]],
         [true, []],
-    ])('acknowledges a purchase found at launch unless acknowledged (%s)', async (isAcknowledgedAndroid, expectedCalls) => {
-        const billing = createStoreBilling();
-        const purchase = buildPurchase({ isAcknowledgedAndroid });
-        mockNativeModule.getAvailableItems.mockResolvedValue([purchase]);
+    ])(
+        'acknowledges a purchase found at launch unless acknowledged (%s)',
+        async (isAcknowledgedAndroid, expectedCalls) => {
+            const billing = createStoreBilling();
+            const purchase = buildPurchase({ isAcknowledgedAndroid });
+            mockNativeModule.getAvailableItems.mockResolvedValue([purchase]);
 
-        await billing.findPurchase();
-        await billing.finishPurchase(purchase.id);
+            await billing.findPurchase();
+            await billing.finishPurchase(purchase.id);
 
-        expect(mockNativeModule.acknowledgePurchaseAndroid.mock.calls).toEqual(expectedCalls);
-    });
+            expect(mockNativeModule.acknowledgePurchaseAndroid.mock.calls).toEqual(expectedCalls);
+        },
+    );
 });
