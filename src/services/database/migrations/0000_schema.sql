@@ -84,6 +84,25 @@ CREATE TABLE `scan_items` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `scan_items_barcode_unique` ON `scan_items` (`barcode`);--> statement-breakpoint
+CREATE TABLE `device_threads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`claimant_id` text
+);
+--> statement-breakpoint
+CREATE TABLE `support_messages` (
+	`sequence_number` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`user_id` text,
+	`body` text NOT NULL,
+	`from_support` integer NOT NULL,
+	`sent_at` text NOT NULL,
+	`state` text NOT NULL,
+	`refusal_reason` text,
+	`diagnostics` text,
+	`is_read` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `support_messages_id_unique` ON `support_messages` (`id`);--> statement-breakpoint
 CREATE TABLE `duplicate_candidates` (
 	`phone_album_id` text PRIMARY KEY NOT NULL,
 	`account_album_id` text
