@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
@@ -10,10 +9,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { CoverUriContext } from './src/components';
+import { CoverUriContext, OverlayProvider, UnreadReplyCountContext } from './src/components';
 import { useCoverUriResolver } from './src/hooks/useCoverUriResolver';
 import { RuntimeContext } from './src/hooks/useRuntime';
 import { useStartup } from './src/hooks/useStartup';
+import { useUnreadReplyCount } from './src/hooks/useSupport';
 import { FeedbackOverlay } from './src/navigation/FeedbackOverlay';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { StartupErrorScreen } from './src/screens/StartupErrorScreen';
@@ -26,14 +26,18 @@ SplashScreen.preventAutoHideAsync().catch(logError);
 
 const ThemedNavigation = (): ReactElement => {
     const theme = useTheme();
+    const getCoverUri = useCoverUriResolver();
+    const unreadReplyCount = useUnreadReplyCount();
     return (
-        <CoverUriContext value={useCoverUriResolver()}>
+        <CoverUriContext value={getCoverUri}>
             <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
             <NavigationContainer theme={createNavigationTheme(theme)}>
-                <PortalProvider>
-                    <RootNavigator />
-                    <FeedbackOverlay />
-                </PortalProvider>
+                <UnreadReplyCountContext value={unreadReplyCount}>
+                    <OverlayProvider>
+                        <RootNavigator />
+                        <FeedbackOverlay />
+                    </OverlayProvider>
+                </UnreadReplyCountContext>
             </NavigationContainer>
         </CoverUriContext>
     );
