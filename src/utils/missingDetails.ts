@@ -6,7 +6,7 @@ import { createReleaseDraft } from './releaseDraft';
 import { normalizeText } from './text';
 
 export interface DetailDescription {
-    label: string;
+    name: string;
     value: string;
 }
 
@@ -70,7 +70,7 @@ export const describeMissingDetails = (
         Edition: changes.edition,
         Barcode: barcode && formatBarcode(barcode),
     };
-    return Object.entries(values).flatMap(([label, value]) =>
-        value ? [{ label, value: String(value) }] : [],
+    return Object.entries(values).flatMap(([name, value]) =>
+        value ? [{ name, value: String(value) }] : [],
     );
 };

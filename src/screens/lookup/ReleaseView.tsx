@@ -24,6 +24,7 @@ import { joinDetails } from '../../utils/labels';
 import { findDuplicate } from '../../utils/ownership';
 import { buildTrackRows } from '../../utils/trackRows';
 import { AlbumHero } from '../detail/AlbumHero';
+import { PressingCard } from '../detail/PressingCard';
 import { TrackListRow } from '../detail/TrackListRow';
 import { useListPadding } from '../detail/useListPadding';
 import { OwnershipBanners } from './OwnershipBanners';
@@ -95,6 +96,7 @@ export const ReleaseView = ({
                         )}
                     </View>
                 }
+                ListFooterComponent={<PressingCard album={draft} />}
             />
             <BottomBar>
                 <View style={styles.choices}>

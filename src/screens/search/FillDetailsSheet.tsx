@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AlbumRow, AppText, Button, Card, Sheet } from '../../components';
-import { SPACING } from '../../theme';
+import { AlbumRow, AppText, Button, Sheet } from '../../components';
 import type { Album } from '../../types/album';
 import type { LookupResult } from '../../types/lookup';
 import { joinDetails } from '../../utils/labels';
 import { describeMissingDetails, selectMissingDetails } from '../../utils/missingDetails';
+import { FactList } from '../detail/FactList';
 
 interface FillDetailsSheetProps {
     album: Album;
@@ -34,14 +33,7 @@ export const FillDetailsSheet = ({
             />
             {details.length > 0 ? (
                 <>
-                    <Card style={styles.card}>
-                        {details.map(({ label, value }) => (
-                            <View key={label} accessible style={styles.row}>
-                                <AppText color="textMuted">{label}</AppText>
-                                <AppText style={styles.value}>{value}</AppText>
-                            </View>
-                        ))}
-                    </Card>
+                    <FactList facts={details} />
                     <Button label="Fill In Details" onPress={onConfirm} />
                 </>
             ) : (
@@ -55,9 +47,3 @@ export const FillDetailsSheet = ({
         </Sheet>
     );
 };
-
-const styles = StyleSheet.create({
-    card: { gap: SPACING.sm },
-    row: { flexDirection: 'row', gap: SPACING.lg },
-    value: { flex: 1, textAlign: 'right' },
-});
