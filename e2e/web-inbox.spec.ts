@@ -1,25 +1,21 @@
 import { expect, test } from '@playwright/test';
 
-import { createListOwner, openConversation, openInbox, sendSupportMessage } from './support/web';
+import { openInbox, openNewConversation, sendSupportMessage } from './support/web';
 
 test.beforeEach(({ page }) => openInbox(page));
 
 test('messages arrive in the inbox live and keep the draft reply', async ({ page }) => {
-    const owner = await createListOwner();
-    await sendSupportMessage(owner, 'First question');
-    await openConversation(page, owner.email);
+    const author = await openNewConversation(page, 'First question');
     await page.getByRole('textbox', { name: 'Reply' }).fill('A draft');
 
-    await sendSupportMessage(owner, 'A <b>second</b> question');
+    await sendSupportMessage(author, 'A <b>second</b> question');
 
     await expect(page.getByRole('log')).toContainText('A <b>second</b> question');
     await expect(page.getByRole('textbox', { name: 'Reply' })).toHaveValue('A draft');
 });
 
 test('leaving a conversation with a draft reply asks first', async ({ page }) => {
-    const owner = await createListOwner();
-    await sendSupportMessage(owner, 'A question');
-    await openConversation(page, owner.email);
+    await openNewConversation(page, 'A question');
     await page.getByRole('textbox', { name: 'Reply' }).fill('A draft');
     const dismissal = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
 

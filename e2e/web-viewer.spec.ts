@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { getCoverPattern } from '../src/utils/coverPattern';
 import { buildDraft, buildDrafts, buildTrack } from '../test/support/factories';
 import { API_URL } from './support/addresses';
-import { createListOwner, openSignedInPage, PASSWORD } from './support/web';
+import { createListOwner, openSignedInPage } from './support/web';
 
 test.use({ javaScriptEnabled: false });
 
@@ -74,10 +74,10 @@ test('a cover that fails to load looks like a missing cover', async ({ page }) =
 });
 
 test('an owner deletes the account on the web', async ({ page }) => {
-    const { email, shareUrl } = await createListOwner([buildDraft()]);
-    await openSignedInPage(page, '/my/delete-account', email);
+    const { email, password, shareUrl } = await createListOwner([buildDraft()]);
+    await openSignedInPage(page, '/my/delete-account', { email, password });
 
-    await page.getByLabel('Password').fill(PASSWORD);
+    await page.getByLabel('Password').fill(password);
     await page.getByRole('button', { name: 'Delete Account' }).click();
 
     await expect(page.getByRole('status')).toContainText('deleted');

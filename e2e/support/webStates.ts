@@ -5,11 +5,11 @@ import { buildDraft, buildDrafts, buildTrack } from '../../test/support/factorie
 import { API_URL } from './addresses';
 import {
     createListOwner,
-    openConversation,
     openInbox,
+    openNewConversation,
     openSignedInPage,
+    SAMPLE_COLLECTOR,
     sendReply,
-    sendSupportMessage,
     shareSampleList,
     submitSignIn,
 } from './web';
@@ -38,7 +38,7 @@ const openSampleAlbum = async (page: Page) => {
 };
 
 const visitViewer: StateVisitor = async (page, inspectState) => {
-    const { shareUrl } = await shareSampleList();
+    const shareUrl = await shareSampleList();
     await page.goto(shareUrl);
     await inspectState('grid');
     await openSampleAlbum(page);
@@ -75,10 +75,10 @@ const visitOwnerPages: StateVisitor = async (page, inspectState) => {
     await page.goto(API_URL);
     await inspectState('home');
     await page.goto(`${API_URL}/my`);
-    await submitSignIn(page, 'collector@example.com', 'wrong password');
+    await submitSignIn(page, { ...SAMPLE_COLLECTOR, password: 'wrong password' });
     await expect(page.getByRole('alert')).toBeVisible();
     await inspectState('sign-in');
-    await openSignedInPage(page, '/my', 'collector@example.com');
+    await openSignedInPage(page, '/my', SAMPLE_COLLECTOR);
     await inspectState('list');
     await openSampleAlbum(page);
     await inspectState('album');
@@ -87,13 +87,11 @@ const visitOwnerPages: StateVisitor = async (page, inspectState) => {
 };
 
 const visitInbox: StateVisitor = async (page, inspectState) => {
-    const owner = await createListOwner();
-    await sendSupportMessage(owner, 'My second phone doesn’t show the albums I added yesterday.');
     await page.goto(`${API_URL}/inbox`);
     await inspectState('sign-in');
     await openInbox(page);
     await inspectState('list');
-    await openConversation(page, owner.email);
+    await openNewConversation(page, 'My second phone doesn’t show the albums I added yesterday.');
     await sendReply(page, 'Three changes are waiting on your first phone. Tap Sync Now there.');
     await inspectState('thread');
     await page.goto(`${API_URL}/inbox?status=closed`);

@@ -5,6 +5,7 @@ from cryptography.hazmat.primitives.serialization import Encoding, PublicFormat
 
 from gatefold.entitlement.receipts import MAX_RECEIPT_LENGTH, MAX_SIGNATURE_LENGTH
 from gatefold.entitlement.routes import MAX_VERIFICATIONS_PER_MINUTE
+from gatefold.live_updates import get_socketio
 from tests.api_client import PASSWORD
 from tests.entitlement import signing
 
@@ -70,6 +71,14 @@ def test_receipt_verified_before_sign_in_unlocks_the_account(anonymous_client, c
     post_receipt(client, receipt)
 
     assert is_account_unlocked(client)
+
+
+def test_unlock_notifies_the_accounts_devices(app, client, second_device):
+    socket = get_socketio(app).test_client(app, auth={"token": second_device.token})
+
+    post_receipt(client, build_apple_receipt())
+
+    assert socket.get_received()[0]["name"] == "account_changed"
 
 
 def test_restored_transaction_unlocks_only_the_device_of_a_second_account(create_client):

@@ -1,5 +1,11 @@
 import pytest
 
+from gatefold.live_updates import get_socketio
+
+each_endpoint = pytest.mark.parametrize(
+    ("method", "path"), [("POST", "/share"), ("POST", "/share/regenerate"), ("DELETE", "/share")]
+)
+
 
 def test_slug_has_128_bits(client):
     assert len(bytes.fromhex(client.post("/share").json["slug"])) * 8 == 128
@@ -17,9 +23,16 @@ def test_link_starts_with_the_public_url(create_test_app, client):
     assert link["url"] == f"https://gatefold.example/s/{link['slug']}"
 
 
-@pytest.mark.parametrize(
-    ("method", "path"), [("POST", "/share"), ("POST", "/share/regenerate"), ("DELETE", "/share")]
-)
+@each_endpoint
+def test_share_endpoints_notify_the_accounts_devices(app, client, second_device, method, path):
+    socket = get_socketio(app).test_client(app, auth={"token": second_device.token})
+
+    client.open(path, method=method)
+
+    assert socket.get_received()[0]["name"] == "account_changed"
+
+
+@each_endpoint
 def test_share_endpoints_require_a_bearer_token(anonymous_client, method, path):
     assert anonymous_client.open(path, method=method).status_code == 401
 

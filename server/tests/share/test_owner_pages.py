@@ -64,6 +64,14 @@ def test_sign_in_rate_limit(anonymous_client, client):
     assert status_codes == [303] * MAX_SIGN_INS_PER_MINUTE + [429]
 
 
+def test_sign_in_over_https_needs_no_referrer(anonymous_client, client):
+    sign_in_url = "https://localhost/my/sign-in"
+
+    response = submit_form(anonymous_client, sign_in_url, email=client.email, password=PASSWORD)
+
+    assert response.location == "/my"
+
+
 def test_cookie_does_not_authenticate_the_api(owner_browser):
     assert owner_browser.get("/account").status_code == 401
 

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from gatefold.support.models import Conversation, Message
+from gatefold.support.routes import MAX_WRITES_PER_MINUTE
 from tests.api_client import PASSWORD
 from tests.support.actions import claim_thread, get_bodies, send_message
 
@@ -60,6 +61,12 @@ def test_claim_requires_a_bearer_token(device):
 
 def test_claim_requires_a_device_token(client):
     assert client.post("/support/claim").json["error"]["code"] == "invalid_device_token"
+
+
+def test_claim_rate_limit(client, device):
+    responses = [claim_thread(client, device) for _ in range(MAX_WRITES_PER_MINUTE + 1)]
+
+    assert [response.status_code for response in responses[-2:]] == [204, 429]
 
 
 def test_deleting_the_account_erases_its_claimed_thread(client, device, session):

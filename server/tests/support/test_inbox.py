@@ -46,6 +46,15 @@ def test_reply_notifies_only_its_device(app, agent_browser, device, create_devic
     assert event_names == [["support_changed"], []]
 
 
+def test_reply_notifies_the_account(app, agent_browser, client, device, thread_path):
+    claim_thread(client, device)
+    socket = get_socketio(app).test_client(app, auth={"token": client.token})
+
+    submit_form(agent_browser, thread_path, body="Answer")
+
+    assert socket.get_received()[0]["name"] == "support_changed"
+
+
 def test_form_submitted_twice_sends_one_reply(agent_browser, device, thread_path):
     fields = read_hidden_fields(agent_browser, thread_path) | {"body": "Answer"}
 

@@ -189,7 +189,7 @@ main {
 
 @media (min-width: 48rem) {
     .backdrop {
-        height: 34rem;
+        height: 29rem;
         opacity: 0.42;
     }
 

@@ -212,27 +212,3 @@
     color: var(--text-muted);
     text-wrap: balance;
 }
-
-.pagination {
-    display: flex;
-    flex-wrap: wrap;
-    align-items: center;
-    justify-content: center;
-    gap: 0.375rem;
-    margin-top: 2rem;
-    font-variant-numeric: tabular-nums;
-}
-
-.pagination .chip {
-    padding-inline: 0.5rem;
-}
-
-@media (max-width: 36rem) {
-    .pagination {
-        gap: 0.25rem;
-    }
-
-    .pagination .adjacent-page {
-        display: none;
-    }
-}

@@ -112,8 +112,20 @@ main {
         display: none;
     }
 
-    .has-thread {
+    .has-thread,
+    .conversations {
         margin-inline: -0.75rem;
+    }
+}
+
+@media (width < 23rem) {
+    .conversation .avatar,
+    .thread-header .chip .icon {
+        display: none;
+    }
+
+    .conversation {
+        grid-template-columns: minmax(0, 1fr) auto;
     }
 }
 

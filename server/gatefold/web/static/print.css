@@ -9,6 +9,7 @@
     --text: #000000;
     --text-muted: #404040;
     --accent: #000000;
+    --on-accent: #ffffff;
 }
 
 .toolbar,

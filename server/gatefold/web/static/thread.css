@@ -30,7 +30,15 @@
     flex: 1;
 }
 
+.thread-author,
+.thread-author div {
+    min-width: 0;
+}
+
 .thread-author h1 {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
     font-size: clamp(0.875rem, 2vw, 1.0625rem);
     font-weight: 700;
     line-height: 1.3;

@@ -11,7 +11,9 @@
 
 {% block head %}
 {{ super() }}
+{{ stylesheet("toolbar") }}
 {{ stylesheet("album-list") }}
+{{ stylesheet("pagination") }}
 {{ stylesheet("print", media="all" if is_printable else "print") }}
 {% endblock %}
 

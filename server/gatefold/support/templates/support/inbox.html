@@ -8,6 +8,7 @@
 {% block head %}
 {{ stylesheet("inbox") }}
 {{ stylesheet("thread") }}
+{{ stylesheet("pagination") }}
 <script type="module" src="{{ url_for('assets.get_file', filename='inbox.js') }}"></script>
 {% endblock %}
 

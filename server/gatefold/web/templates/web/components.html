@@ -56,6 +56,15 @@
 <form method="post" action="{{ action_url }}">{{ csrf_field() }}<button class="chip">{{ icon("sign-out") }}Sign Out</button></form>
 {% endmacro %}
 
+{% macro page_numbers(pagination, build_url, neighbor_count) %}
+{% set page, page_count = pagination.number, pagination.page_count %}
+{% set numbers = [1, page_count] + range(page - neighbor_count, page + neighbor_count + 1) | list %}
+{% for number in numbers | unique | sort if 1 <= number <= page_count %}
+{% if not loop.first and number > loop.previtem + 1 %}<span class="muted" aria-hidden="true">…</span>{% endif %}
+<a class="chip" href="{{ build_url(page=number) }}" aria-label="Page {{ number }}" {% if number == page %}aria-current="page"{% endif %}>{{ number }}</a>
+{% endfor %}
+{% endmacro %}
+
 {# `build_url` takes the keyword argument `page`. #}
 {% macro page_links(pagination, build_url) %}
 {% set page, page_count = pagination.number, pagination.page_count %}
@@ -64,11 +73,8 @@
     {% if page > 1 %}
     <a class="icon-button" href="{{ build_url(page=page - 1) }}" rel="prev" aria-label="Previous page">{{ icon("arrow-left") }}</a>
     {% endif %}
-    {% for number in [1, page - 2, page - 1, page, page + 1, page + 2, page_count] | unique | sort if 1 <= number <= page_count %}
-    {% if not loop.first and number > loop.previtem + 1 %}<span class="muted" aria-hidden="true">…</span>{% endif %}
-    <a class="chip{{ ' adjacent-page' if number not in (1, page, page_count) }}" href="{{ build_url(page=number) }}"
-        aria-label="Page {{ number }}" {% if number == page %}aria-current="page"{% endif %}>{{ number }}</a>
-    {% endfor %}
+    <div class="page-numbers page-numbers-narrow">{{ page_numbers(pagination, build_url, neighbor_count=0) }}</div>
+    <div class="page-numbers page-numbers-wide">{{ page_numbers(pagination, build_url, neighbor_count=2) }}</div>
     {% if page < page_count %}
     <a class="icon-button" href="{{ build_url(page=page + 1) }}" rel="next" aria-label="Next page">{{ icon("arrow-right") }}</a>
     {% endif %}
