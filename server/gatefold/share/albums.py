@@ -1,6 +1,5 @@
 """The viewer's queries. A shared page cannot render a personal field, as none is selected."""
 
-from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from typing import Any
@@ -15,16 +14,19 @@ from sqlalchemy import (
     Text,
     and_,
     any_,
+    false,
     func,
     literal,
     literal_column,
     not_,
+    null,
     or_,
     select,
 )
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from gatefold.share.list_query import LIST_LABELS, ListQuery
+from gatefold.auth.models import Account
+from gatefold.share.list_query import ListQuery
 from gatefold.sync.models import IS_LISTED, Album
 from gatefold.text import normalize_text
 from gatefold.web.pagination import Pagination
@@ -59,7 +61,6 @@ LIST_INDEX = Index(
     Album.owner_id,
     Album.list,
     ARTIST_PREFIX,
-    postgresql_include=["format"],
     postgresql_where=IS_LISTED,
 )
 
@@ -82,22 +83,21 @@ class AlbumPage:
     album_counts: dict[str, int]
 
 
-def get_album_page(session: Session, owner_id: UUID, query: ListQuery) -> AlbumPage:
-    counts = _count_albums(session, owner_id)
+def get_album_page(session: Session, owner: Account, query: ListQuery) -> AlbumPage:
+    album_counts = _count_albums(session, owner)
     page_size = PRINT_PAGE_SIZE if query.view == "print" else PAGE_SIZE
-    pagination = Pagination(counts[query.list, query.format], page_size, query.page)
-    words = sorted(set(normalize_text(query.q).split()), key=len, reverse=True)
-    statement = _select_match_ids(owner_id, query, words)
+    pagination = Pagination(album_counts[query.list], page_size, query.page)
+    statement = _select_match_ids(owner.id, query)
     matches = session.execute(statement.offset(pagination.offset).limit(page_size)).all()
     if not matches and pagination.number > 1:
-        return get_album_page(session, owner_id, query.model_copy(update={"page": 1}))
-    if words:
+        return get_album_page(session, owner, query.model_copy(update={"page": 1}))
+    if query.is_filtered:
         pagination = replace(pagination, item_count=matches[0].match_count if matches else 0)
     return AlbumPage(
-        albums=_load_albums(session, owner_id, [match.id for match in matches]),
-        track_match_ids={match.id for match in matches if words and match.is_track_match},
+        albums=_load_albums(session, owner.id, [match.id for match in matches]),
+        track_match_ids={match.id for match in matches if match.is_track_match},
         pagination=pagination,
-        album_counts={list_name: counts[list_name, "all"] for list_name in LIST_LABELS},
+        album_counts=album_counts,
     )
 
 
@@ -119,30 +119,26 @@ def is_cover_listed(session: Session, owner_id: UUID, cover_key: str) -> bool:
     return session.scalar(statement.limit(1)) is not None
 
 
-def _count_albums(session: Session, owner_id: UUID) -> Counter[tuple[str, str]]:
-    """Count by list and format. The format "all" holds the total of a list."""
-    statement = select(Album.list, Album.format, func.count()).where(_match_owner(owner_id))
-    counts: Counter[tuple[str, str]] = Counter()
-    for list_name, format_name, count in session.execute(statement.group_by("list", "format")):
-        counts.update({(list_name, format_name): count, (list_name, "all"): count})
-    return counts
+def _count_albums(session: Session, owner: Account) -> dict[str, int]:
+    """Count only the wish list, which is usually short. The account holds the total."""
+    statement = select(func.count()).where(_match_owner(owner.id), Album.list == "wishlist")
+    wishlist_count = session.scalars(statement).one()
+    return {"collection": max(0, owner.album_count - wishlist_count), "wishlist": wishlist_count}
 
 
-def _select_match_ids(
-    owner_id: UUID, query: ListQuery, words: list[str]
-) -> Select[*tuple[Any, ...]]:
-    """Select only ids, so that the sort of a large list fits in memory."""
+def _select_match_ids(owner_id: UUID, query: ListQuery) -> Select[*tuple[Any, ...]]:
+    """Select ids without content, so that the sort of a large list fits in memory."""
     statement = select(Album.id).where(_match_owner(owner_id), Album.list == query.list)
     if query.format != "all":
         statement = statement.where(Album.format == query.format)
-    order = (SORT_ORDERS[query.sort], *TIE_BREAKERS)
-    if not words:
-        return statement.order_by(*order)
-    is_track_match = not_(_match_words(words, Album.search_text)).label("is_track_match")
-    return (
-        statement.add_columns(is_track_match, func.count().over().label("match_count"))
-        .where(_match_words(words, Album.search_text, Album.track_search_text))
-        .order_by(is_track_match, *order)
+    is_track_match: ColumnElement[bool] = false()
+    if words := sorted(set(normalize_text(query.q).split()), key=len, reverse=True):
+        is_match = _match_words(words, Album.search_text, Album.track_search_text)
+        is_track_match = not_(_match_words(words, Album.search_text))
+        statement = statement.where(is_match).order_by(is_track_match)
+    match_count = func.count().over() if query.is_filtered else null()
+    return statement.order_by(SORT_ORDERS[query.sort], *TIE_BREAKERS).add_columns(
+        is_track_match.label("is_track_match"), match_count.label("match_count")
     )
 
 

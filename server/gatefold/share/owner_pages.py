@@ -37,7 +37,7 @@ def require_access_token(next_page: str | None = None) -> AccessToken:
 
 
 def get_viewer() -> Viewer:
-    return Viewer(require_access_token().account_id, slug=None)
+    return Viewer(require_access_token().account, slug=None)
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
@@ -92,7 +92,7 @@ def delete_account() -> ResponseReturnValue:
             flash("Your account and its data have been deleted.")
             return redirect(url_for("web.show_home"), 303)
         form.password.errors = ["That password is not correct."]
-    viewer = Viewer(account.id, slug=None)
+    viewer = Viewer(account, slug=None)
     return render_template(
         "share/delete_account.html", form=form, email=account.email, viewer=viewer
     )

@@ -21,7 +21,7 @@ def get_viewer(slug: str) -> Viewer:
     account = find_sharing_account(db.session, slug)
     if account is None:
         abort(UNAVAILABLE_PAGE.render(404))
-    return Viewer(account.id, slug)
+    return Viewer(account, slug)
 
 
 @blueprint.get("", strict_slashes=False)

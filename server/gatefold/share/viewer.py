@@ -2,14 +2,15 @@
 
 from dataclasses import dataclass
 from functools import partial
-from typing import Any
-from uuid import UUID
+from typing import Any, NamedTuple
+from urllib.parse import quote, urlencode
 
 from flask import Response, abort, make_response, render_template, request, url_for
 
+from gatefold.auth.models import Account
 from gatefold.database import db
 from gatefold.media.responses import send_cover
-from gatefold.share.albums import AlbumRow, find_album, get_album_page, is_cover_listed
+from gatefold.share.albums import AlbumPage, AlbumRow, find_album, get_album_page, is_cover_listed
 from gatefold.share.list_query import (
     FORMAT_LABELS,
     LIST_LABELS,
@@ -25,9 +26,23 @@ LONG_SEARCH_PAGE = ErrorPage(
 )
 
 
+class AlbumTile(NamedTuple):
+    url: str
+    cover_url: str | None
+    artist: str
+    title: str
+    format: str
+    pressing: str
+    release: str
+
+
+def join_details(*details: object) -> str:
+    return " · ".join([str(detail) for detail in details if detail])
+
+
 @dataclass(frozen=True)
 class Viewer:
-    owner_id: UUID
+    owner: Account
     # None for the signed-in owner.
     slug: str | None
 
@@ -49,13 +64,19 @@ class Viewer:
         query = ListQuery.model_validate(request.args.to_dict())
         if len(query.q) > MAX_SEARCH_LENGTH:
             return LONG_SEARCH_PAGE.render(400)
-        page = get_album_page(db.session, self.owner_id, query)
-        return self._render("share/list.html", query, **vars(page))
+        page = get_album_page(db.session, self.owner, query)
+        return self._render(
+            "share/list.html",
+            query,
+            albums=self._build_tiles(page, query),
+            pagination=page.pagination,
+            album_counts=page.album_counts,
+        )
 
     def render_album(self, album_id: str) -> Response:
         query = ListQuery.model_validate(request.args.to_dict())
         album = find_album(
-            db.session, self.owner_id, album_id, include_personal_fields=self.is_owner
+            db.session, self.owner.id, album_id, include_personal_fields=self.is_owner
         )
         if album is None:
             return make_response(self._render("share/missing_album.html", query), 404)
@@ -64,14 +85,41 @@ class Viewer:
             query,
             album=album,
             cover_url=self.build_cover_url(album),
+            summary=join_details(
+                FORMAT_LABELS[album.format], album.release_year, album.label, album.genre
+            ),
             track_groups=group_tracks(album.tracks, album.format),
             track_summary=summarize_tracks(album.tracks),
         )
 
     def send_cover(self, key: str) -> Response:
-        if not is_cover_listed(db.session, self.owner_id, key):
+        if not is_cover_listed(db.session, self.owner.id, key):
             abort(404)
-        return send_cover(self.owner_id, key)
+        return send_cover(self.owner.id, key)
+
+    def _build_tiles(self, page: AlbumPage, query: ListQuery) -> list[AlbumTile]:
+        # An album's URL carries the list's state, so that its back link restores that state.
+        # It is concatenated because a url_for call per album would dominate the rendering time.
+        list_path = self.build_url("show_list")
+        query_string = f"?{urlencode(query.build_parameters())}".removesuffix("?")
+        return [
+            AlbumTile(
+                url=f"{list_path}/albums/{quote(album.id)}{query_string}",
+                cover_url=self.build_cover_url(album),
+                artist=album.artist,
+                title=album.title,
+                format=album.format,
+                pressing=join_details(
+                    album.label, album.catalog_number, album.country, album.edition
+                ),
+                release=join_details(
+                    FORMAT_LABELS[album.format],
+                    album.release_year,
+                    album.id in page.track_match_ids and "Track match",
+                ),
+            )
+            for album in page.albums
+        ]
 
     def _build_list_url(self, query: ListQuery, page: int = 1, **changes: Any) -> str:
         return self.build_url("show_list", **query.build_parameters(page=page, **changes))
@@ -82,8 +130,6 @@ class Viewer:
             viewer=self,
             query=query,
             build_list_url=partial(self._build_list_url, query),
-            # An album's URL carries the list's state, so that its back link restores that state.
-            build_album_url=partial(self.build_url, "show_album", **query.build_parameters()),
             FORMAT_LABELS=FORMAT_LABELS,
             LIST_LABELS=LIST_LABELS,
             SORT_LABELS=SORT_LABELS,

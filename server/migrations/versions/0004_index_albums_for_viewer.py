@@ -12,7 +12,6 @@ def upgrade() -> None:
         "ix_albums_viewer",
         "albums",
         ["owner_id", "list", sa.text("left(artist_sort_key, 16)")],
-        postgresql_include=["format"],
         postgresql_where=sa.text("NOT deleted AND original_album_id IS NULL"),
     )
 

@@ -14,9 +14,7 @@
 
 {% block title %}{{ album.title }} by {{ album.artist }}{% endblock %}
 
-{% block description -%}
-{{ (FORMAT_LABELS[album.format], album.release_year, album.label, album.genre) | select | join(" · ") }}
-{%- endblock %}
+{% block description %}{{ summary }}{% endblock %}
 
 {% block head %}
 {{ super() }}

@@ -39,14 +39,14 @@
 <h2 class="print-caption">{{ LIST_LABELS[query.list] }}{% if pagination.page_count > 1 %}, part {{ pagination.number }} of {{ pagination.page_count }}{% endif %}</h2>
 <ul class="albums albums-{{ query.view }}" aria-label="{{ LIST_LABELS[query.list] }}">
     {% for album in albums %}
-    <li><a class="album" href="{{ build_album_url(album_id=album.id) }}">
+    <li><a class="album" href="{{ album.url }}">
         {% if not is_printable %}
-        <span class="sleeve">{{ cover(album.artist, album.title, viewer.build_cover_url(album)) }}<span class="disc disc-{{ album.format }}"></span></span>
+        <span class="sleeve">{{ cover(album.artist, album.title, album.cover_url) }}<span class="disc disc-{{ album.format }}"></span></span>
         {% endif %}
         <span class="album-title">{{ album.title }}</span>
         <span class="album-artist">{{ album.artist }}</span>
-        <span class="album-pressing">{{ (album.label, album.catalog_number, album.country, album.edition) | select | join(" · ") }}</span>
-        <span class="album-release">{{ (FORMAT_LABELS[album.format], album.release_year, album.id in track_match_ids and "Track match") | select | join(" · ") }}</span>
+        <span class="album-pressing">{{ album.pressing }}</span>
+        <span class="album-release">{{ album.release }}</span>
     </a></li>
     {% endfor %}
 </ul>
