@@ -16,3 +16,5 @@ worker_connections = 2000
 keepalive = 75
 # Sockets never finish by themselves, so a restart always waits this long.
 graceful_timeout = 10
+# Its default path is per user, so two instances on one machine would contend for it.
+control_socket_disable = True

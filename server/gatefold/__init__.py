@@ -19,6 +19,7 @@ from gatefold.mail import Mailer, create_smtp_mailer
 from gatefold.media import init_media
 from gatefold.openapi import init_openapi
 from gatefold.rate_limits import init_rate_limits
+from gatefold.request_queue import RequestQueueMiddleware
 from gatefold.share import init_share
 from gatefold.support import init_support
 from gatefold.sync import init_sync
@@ -49,6 +50,8 @@ def create_app(
     init_errors(app)
     init_openapi(app)
     init_rate_limits(app)
+    # Socket.IO wraps this middleware next, so open sockets hold no slot in the queue.
+    app.wsgi_app = RequestQueueMiddleware(app.wsgi_app, settings.database_pool_size)  # type: ignore[method-assign]
     init_live_updates(app)
     init_task_queue(app)
 

@@ -18,6 +18,8 @@ from gatefold.config import get_settings
 
 CONNECTION_TIMEOUT_SECONDS = 5
 UNACKNOWLEDGED_DATA_TIMEOUT_MILLISECONDS = 30_000
+# Database connections for socket handlers, because requests can occupy the whole pool.
+POOL_OVERFLOW_SIZE = 2
 
 db = SQLAlchemy(session_options={"expire_on_commit": False})
 
@@ -60,7 +62,7 @@ def init_database(app: Flask) -> None:
         "default": {
             "url": parse_database_url(settings.database_url),
             "pool_size": settings.database_pool_size,
-            "max_overflow": 0,
+            "max_overflow": POOL_OVERFLOW_SIZE,
             "pool_pre_ping": True,
             "hide_parameters": True,
             "json_serializer": orjson.dumps,

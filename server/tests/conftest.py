@@ -12,6 +12,7 @@ from dev.server.databases import (
     get_database_url,
 )
 from dev.server.mailers import RecordingMailer
+from dev.server.processes import ProcessGroup
 from gatefold import create_app
 from gatefold.auth.models import Account
 from gatefold.auth.service import find_account
@@ -20,7 +21,6 @@ from gatefold.config import Settings
 from gatefold.database import Base, db, parse_database_url
 from gatefold.sync.models import SyncEpoch
 from tests.api_client import PASSWORD, ApiClient
-from tests.processes import ProcessGroup
 
 # One iteration, because the default cost would dominate the run time of the suite.
 PASSWORD_HASH = generate_password_hash(PASSWORD, method="pbkdf2:sha256:1")

@@ -2,6 +2,8 @@
 
 import json
 import os
+import re
+from uuid import uuid4
 
 import pytest
 import schemathesis
@@ -58,7 +60,9 @@ def test_no_model_is_published_as_a_bare_object():
 
 @pytest.mark.parametrize(("method", "path"), AUTHENTICATED_OPERATIONS)
 def test_operation_requires_credentials(anonymous_client, method, path):
-    assert anonymous_client.open(path, method=method).status_code == 401
+    url = re.sub(r"{\w+}", str(uuid4()), path)
+
+    assert anonymous_client.open(url, method=method).status_code == 401
 
 
 @schema.parametrize()

@@ -14,9 +14,10 @@ from aiosmtpd.handlers import Message
 from redis import Redis
 
 from tests.factories import build_album
-from tests.processes import TIMEOUT_SECONDS
 
 REDIS_URL = os.environ.get("REDIS_URL")
+# An upper bound for the start of a process on a busy machine.
+TIMEOUT_SECONDS = 60
 
 pytestmark = pytest.mark.skipif(not REDIS_URL, reason="REDIS_URL is not set")
 
