@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildDraft, buildTracks } from '../support/factories';
 import { enterText, pressButton, pressText, renderApp } from '../support/renderApp';
@@ -88,7 +88,7 @@ it('offers Settings when camera access is denied', async () => {
         services: createTestServices({ photos: { pickPhoto: async () => ({ status: 'denied' }) } }),
     });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Take Photo' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Take Photo' }));
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });

@@ -13,3 +13,8 @@ jest.mock(
 
 // The first render of a test file loads most of React Native.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Database results reach the screens outside act(). Tests await them with findBy queries.
+beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
