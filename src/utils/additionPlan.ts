@@ -2,7 +2,7 @@ import type { Album } from '../types/album';
 import type { ConfirmationRequest } from '../types/feedback';
 import type { Addition } from '../types/scanQueue';
 import { formatCount, LIST_LABELS } from './labels';
-import { findDuplicate, findMovableWish } from './ownership';
+import { findDuplicate, findMovableWish, isCopyOfRelease } from './ownership';
 import {
     describeDuplicate,
     describeMatch,
@@ -21,7 +21,7 @@ export interface AdditionPlan {
     wishes: AdditionMatch[];
 }
 
-const MAX_LISTED_TITLE_COUNT = 3;
+const MAX_LISTED_TITLE_COUNT = 5;
 
 /** `matchLists[index]` holds the stored albums that match `additions[index]`. */
 export const planAdditions = (additions: Addition[], matchLists: Album[][]): AdditionPlan => {
@@ -42,10 +42,17 @@ export const planAdditions = (additions: Addition[], matchLists: Album[][]): Add
     return plan;
 };
 
+/** Returns one line for each of the first `matches`. */
 const listTitles = (matches: AdditionMatch[]): string => {
-    const titles = matches.slice(0, MAX_LISTED_TITLE_COUNT).map(({ album }) => `“${album.title}”`);
-    const omittedCount = matches.length - titles.length;
-    return titles.join(', ') + (omittedCount > 0 ? ` and ${omittedCount} more` : '');
+    const lines = matches
+        .slice(0, MAX_LISTED_TITLE_COUNT)
+        .map(({ album, addition }) =>
+            matches.length === 1 || isCopyOfRelease(album, addition.draft)
+                ? `“${album.title}”`
+                : `“${album.title}” (another pressing)`,
+        );
+    const omittedCount = matches.length - lines.length;
+    return lines.join('\n') + (omittedCount > 0 ? `\nand ${omittedCount} more` : '');
 };
 
 export const buildDuplicateRequest = (duplicates: AdditionMatch[]): ConfirmationRequest => {
@@ -57,7 +64,7 @@ export const buildDuplicateRequest = (duplicates: AdditionMatch[]): Confirmation
               confirmLabel: 'Add Anyway',
           }
         : {
-              title: `${duplicates.length} albums are already in your lists`,
+              title: `${duplicates.length} are already in your lists`,
               message: listTitles(duplicates),
               confirmLabel: 'Add Anyway',
           };
@@ -69,11 +76,11 @@ export const buildWishRequest = (wishes: AdditionMatch[]): ConfirmationRequest =
         ...(first && wishes.length === 1
             ? {
                   title: LISTED_TITLES.wishlist,
-                  message: `${listTitles(wishes)} (${describeMatch(first.album, first.addition.draft)}) can become this copy and keep your notes.`,
+                  message: `${listTitles(wishes)}\n${describeMatch(first.album, first.addition.draft)}\nMoving it keeps your notes and rating.`,
               }
             : {
-                  title: `${wishes.length} albums are on your Wish List`,
-                  message: `${listTitles(wishes)} can become these copies and keep your notes.`,
+                  title: `${wishes.length} are on your Wish List`,
+                  message: `${listTitles(wishes)}\nMoving them keeps your notes and ratings.`,
               }),
         confirmLabel: 'Move to Collection',
         cancelLabel: 'Keep Both',

@@ -13,13 +13,13 @@ export const getSelectedPressing = (item: ScanItem): LookupResult | undefined =>
 export const getSharedList = (items: ScanItem[]): AlbumList | undefined =>
     items.every(({ list }) => list === items[0]?.list) ? items[0]?.list : undefined;
 
-/** Returns "2 ready to add · 1 to look up · 1 not found". */
+/** Returns "2 ready · 1 to look up · 1 not found". */
 export const summarizeScanQueue = (items: ScanItem[]): string => {
     const readyCount = items.filter(getSelectedPressing).length;
     const pendingCount = items.filter(({ pressings }) => pressings === null).length;
     const unmatchedCount = items.length - readyCount - pendingCount;
     return joinDetails([
-        readyCount > 0 && `${readyCount} ready to add`,
+        readyCount > 0 && `${readyCount} ready`,
         pendingCount > 0 && `${pendingCount} to look up`,
         unmatchedCount > 0 && `${unmatchedCount} not found`,
     ]);

@@ -4,11 +4,10 @@ import { formatCount } from '../../utils/labels';
 import { useFeedback, useHaptics } from '../useFeedback';
 import { useScanQueueActions } from './useScanQueue';
 
-export type EnqueueOutcome = 'queued' | 'alreadyQueued' | 'failed';
-
 /** The user's changes to the scan queue. A failure shows a toast. */
 interface ScanQueueEditing {
-    enqueueBarcode(barcode: string, list: AlbumList): Promise<EnqueueOutcome>;
+    /** Queues `barcode` for a later lookup, and resolves with success. */
+    deferLookup(barcode: string, list: AlbumList): Promise<boolean>;
     updateItems(items: ScanItem[], changes: ScanItemChanges): void;
     /** Removes `items` and offers Undo. */
     removeItems(items: ScanItem[]): Promise<void>;
@@ -22,12 +21,14 @@ export const useScanQueueEditing = (): ScanQueueEditing => {
     const haptics = useHaptics();
 
     return {
-        async enqueueBarcode(barcode, list) {
+        async deferLookup(barcode, list) {
             try {
-                return (await actions.enqueueBarcode(barcode, list)) ? 'queued' : 'alreadyQueued';
+                await actions.enqueueBarcode(barcode, list);
+                showToast({ message: 'Saved to look up later' });
+                return true;
             } catch (error) {
                 showError(error);
-                return 'failed';
+                return false;
             }
         },
         updateItems: (items, changes) =>

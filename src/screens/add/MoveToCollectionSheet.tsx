@@ -7,7 +7,7 @@ import { useUndoableUpdate } from '../../hooks/add/useUndoableUpdate';
 import { useConfirmDiscard } from '../../hooks/useDiscardPrompt';
 import { useLocale } from '../../hooks/useLocale';
 import type { Album } from '../../types/album';
-import { formatCopyDetails } from '../../utils/ownershipLabels';
+import { formatPrice } from '../../utils/price';
 import {
     createPurchaseSchema,
     getPurchaseFormValues,
@@ -50,7 +50,11 @@ const PurchaseForm = ({ album, onDirtyChange, onSubmit }: PurchaseFormProps): Re
                     control={control}
                     name="purchasePrice"
                     label={`Price (${album.currency})`}
-                    placeholder={formatCopyDetails(album)}
+                    hint={
+                        album.maxPrice
+                            ? `Your maximum: ${formatPrice(album.maxPrice, album.currency)}`
+                            : undefined
+                    }
                     inputMode="decimal"
                 />
                 <Controller

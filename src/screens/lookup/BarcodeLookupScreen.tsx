@@ -6,7 +6,6 @@ import { useBarcodeLookup } from '../../hooks/add/useReleaseLookup';
 import { useScanQueueStore } from '../../hooks/add/useScanQueue';
 import { useScanQueueEditing } from '../../hooks/add/useScanQueueEditing';
 import { useIsOnline } from '../../hooks/useConnectivity';
-import { useFeedback } from '../../hooks/useFeedback';
 import { RADIUS, SIZES, SPACING } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatBarcode } from '../../utils/barcode';
@@ -39,8 +38,7 @@ export const BarcodeLookupScreen = ({
     const { list, barcode } = route.params;
     const { data: pressings, error, isFetching, refetch } = useBarcodeLookup(barcode);
     const isOnline = useIsOnline();
-    const { showToast } = useFeedback();
-    const { enqueueBarcode } = useScanQueueEditing();
+    const { deferLookup } = useScanQueueEditing();
     const scanItemId = useScanQueueStore(
         ({ items }) => items.find((item) => item.barcode === barcode)?.id,
     );
@@ -70,9 +68,9 @@ export const BarcodeLookupScreen = ({
     const openManualEntry = (): void =>
         navigation.replace('ManualEntry', { initialFields: { list, barcode }, scanItemId });
 
-    const deferLookup = async (): Promise<void> => {
-        if ((await enqueueBarcode(barcode, list)) !== 'failed') {
-            showToast({ message: 'Saved to look up later' });
+    const deferAndClose = async (): Promise<void> => {
+        // After a double tap, the second call must not close the Scanner too.
+        if ((await deferLookup(barcode, list)) && navigation.isFocused()) {
             navigation.goBack();
         }
     };
@@ -110,7 +108,7 @@ export const BarcodeLookupScreen = ({
                     title={OFFLINE_TITLE}
                     message="Gatefold can look this barcode up when you're back online."
                 >
-                    <Button icon="time-outline" label="Look up later" onPress={deferLookup} />
+                    <Button icon="time-outline" label="Look up later" onPress={deferAndClose} />
                     {manualEntryButton}
                 </StateView>
             );
@@ -119,7 +117,7 @@ export const BarcodeLookupScreen = ({
             return (
                 <LookupFailureView error={error} isRetrying={isFetching} onRetry={refetch}>
                     {manualEntryButton}
-                    <Button variant="text" label="Look up later" onPress={deferLookup} />
+                    <Button variant="text" label="Look up later" onPress={deferAndClose} />
                 </LookupFailureView>
             );
         }

@@ -10,8 +10,7 @@ import {
     SegmentedControl,
     useBottomInset,
 } from '../../components';
-import { useScanQueueStore } from '../../hooks/add/useScanQueue';
-import { useScanQueueEditing } from '../../hooks/add/useScanQueueEditing';
+import { useBatchScan } from '../../hooks/add/useBatchScan';
 import { useHaptics } from '../../hooks/useFeedback';
 import { useSettingsStore } from '../../hooks/useSettingsStore';
 import { SIZES, SPACING } from '../../theme';
@@ -20,7 +19,7 @@ import { ScanQueueBanner } from '../add/ScanQueueBanner';
 import { BarcodeCamera } from './BarcodeCamera';
 import { BarcodeEntrySheet } from './BarcodeEntrySheet';
 import { ScanItemSheet } from './ScanItemSheet';
-import { ScanNotice, type BatchRead } from './ScanNotice';
+import { ScanNotice } from './ScanNotice';
 import { ScanQueuePanel } from './ScanQueuePanel';
 import { Viewfinder } from './Viewfinder';
 
@@ -45,24 +44,19 @@ export const CameraScanner = ({
     const paddingBottom = useBottomInset();
     const scanMode = useSettingsStore((state) => state.scanMode);
     const updateSettings = useSettingsStore((state) => state.updateSettings);
-    const { enqueueBarcode } = useScanQueueEditing();
+    const { latestRead, enqueueRead } = useBatchScan(list);
     const [isTorchOn, setIsTorchOn] = useState(false);
     const [isTyping, setIsTyping] = useState(false);
     const [openItemId, setOpenItemId] = useState<string | null>(null);
-    const [latestRead, setLatestRead] = useState<BatchRead | null>(null);
-    const isLatestReadQueued = useScanQueueStore(({ items }) =>
-        items.some(({ barcode }) => barcode === latestRead?.barcode),
-    );
     const isBatch = scanMode === 'batch';
 
     const handleRead = async (barcode: string): Promise<void> => {
-        if (!isBatch) {
+        if (isBatch) {
+            await enqueueRead(barcode);
+        } else {
             haptics.play('impact');
             onSingleRead(barcode);
-            return;
         }
-        const outcome = await enqueueBarcode(barcode, list);
-        setLatestRead({ barcode, wasAlreadyQueued: outcome === 'alreadyQueued' });
     };
 
     const openQueue = (): void => navigation.navigate('ScanQueue');
@@ -78,28 +72,30 @@ export const CameraScanner = ({
                 />
             }
         >
-            <ScreenHeader
-                leading="close"
-                center={
-                    <SegmentedControl
-                        label="Scan mode"
-                        options={MODE_OPTIONS}
-                        value={scanMode}
-                        onChange={(mode) => updateSettings({ scanMode: mode })}
-                        style={styles.modeControl}
-                    />
-                }
-                actions={
-                    <IconButton
-                        icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-                        variant={isTorchOn ? 'accent' : 'filled'}
-                        label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-                        onPress={() => setIsTorchOn(!isTorchOn)}
-                    />
-                }
-            />
-            <Viewfinder onTypeBarcode={() => setIsTyping(true)}>
-                {isBatch && latestRead && isLatestReadQueued ? (
+            <View style={styles.header}>
+                <ScreenHeader
+                    leading="close"
+                    center={
+                        <SegmentedControl
+                            label="Scan mode"
+                            options={MODE_OPTIONS}
+                            value={scanMode}
+                            onChange={(mode) => updateSettings({ scanMode: mode })}
+                            style={styles.modeControl}
+                        />
+                    }
+                    actions={
+                        <IconButton
+                            icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+                            variant={isTorchOn ? 'accent' : 'filled'}
+                            label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+                            onPress={() => setIsTorchOn(!isTorchOn)}
+                        />
+                    }
+                />
+            </View>
+            <Viewfinder isTopAligned={isBatch} onTypeBarcode={() => setIsTyping(true)}>
+                {isBatch && latestRead ? (
                     <ScanNotice read={latestRead} />
                 ) : (
                     <AppText variant="bodyStrong" isCentered>
@@ -126,6 +122,8 @@ export const CameraScanner = ({
 };
 
 const styles = StyleSheet.create({
+    // The viewfinder's scrim would otherwise dim the header.
+    header: { zIndex: 1 },
     modeControl: { alignSelf: 'center', width: '100%', maxWidth: 200 },
     footer: {
         alignSelf: 'center',

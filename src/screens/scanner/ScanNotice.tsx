@@ -2,19 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, type IconName } from '../../components';
-import { useBarcodeMatches } from '../../hooks/add/useAlbumMatches';
-import { useHaptics } from '../../hooks/useFeedback';
+import type { BatchRead } from '../../hooks/add/useBatchScan';
 import { createThemedStyles, RADIUS, SPACING, type ColorRole } from '../../theme';
-import type { Album } from '../../types/album';
 import { formatBarcode } from '../../utils/barcode';
 import { joinDetails } from '../../utils/labels';
 import { formatCopyDetails, LISTED_TITLES } from '../../utils/ownershipLabels';
 import { LIST_MARKS } from '../lookup/listMarks';
-
-export interface BatchRead {
-    barcode: string;
-    wasAlreadyQueued: boolean;
-}
 
 interface Notice {
     icon: IconName;
@@ -23,7 +16,7 @@ interface Notice {
     details: string;
 }
 
-const buildNotice = ({ barcode, wasAlreadyQueued }: BatchRead, [album]: Album[]): Notice =>
+const buildNotice = ({ barcode, wasAlreadyQueued, listedAlbum: album }: BatchRead): Notice =>
     album
         ? {
               ...LIST_MARKS[album.list],
@@ -37,25 +30,15 @@ const buildNotice = ({ barcode, wasAlreadyQueued }: BatchRead, [album]: Album[])
               details: formatBarcode(barcode),
           };
 
-/** Reports the latest batch read by text, vibration and screen reader. */
-export const ScanNotice = ({ read }: { read: BatchRead }): ReactElement | null => {
+export const ScanNotice = ({ read }: { read: BatchRead }): ReactElement => {
     const styles = useStyles();
-    const haptics = useHaptics();
-    const albums = useBarcodeMatches(read.barcode);
-    const notice = albums && buildNotice(read, albums);
-    const announcement = notice && joinDetails([notice.title, notice.details]);
-    const isKnownBarcode = read.wasAlreadyQueued || !!albums?.length;
+    const notice = buildNotice(read);
+    const announcement = joinDetails([notice.title, notice.details]);
 
     useEffect(() => {
-        if (announcement) {
-            haptics.play(isKnownBarcode ? 'warning' : 'impact');
-            AccessibilityInfo.announceForAccessibility(announcement);
-        }
-    }, [read, announcement, isKnownBarcode, haptics]);
+        AccessibilityInfo.announceForAccessibility(announcement);
+    }, [announcement]);
 
-    if (!notice) {
-        return null;
-    }
     return (
         <View role="status" style={styles.notice}>
             <Icon name={notice.icon} size={22} color={notice.tone} />

@@ -32,7 +32,7 @@ export const ScanQueuePanel = ({ onOpenItem, onReview }: ScanQueuePanelProps): R
                     Scan a whole shelf
                 </AppText>
                 <AppText variant="secondary" color="textMuted">
-                    Show one barcode after another, then add them all at once.
+                    Show each barcode, then add them all at once.
                 </AppText>
             </BottomBar>
         );

@@ -10,13 +10,20 @@ const SCRIM_SPREAD = 1400;
 interface ViewfinderProps {
     /** The hint or notice below the frame. */
     children: ReactNode;
+    /** Keeps the frame still while the queue below it grows. */
+    isTopAligned: boolean;
     onTypeBarcode: () => void;
 }
 
-export const Viewfinder = ({ children, onTypeBarcode }: ViewfinderProps): ReactElement => {
+export const Viewfinder = ({
+    children,
+    isTopAligned,
+    onTypeBarcode,
+}: ViewfinderProps): ReactElement => {
     const styles = useStyles();
     return (
-        <View style={styles.container}>
+        <View style={[styles.container, !isTopAligned && styles.centered]}>
+            {isTopAligned && <View style={styles.topSpacer} />}
             <View style={styles.frame} />
             <View style={styles.notice}>{children}</View>
             <AppPressable onPress={onTypeBarcode} style={styles.typeButton}>
@@ -31,11 +38,11 @@ const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({
         container: {
             flex: 1,
-            zIndex: -1,
             alignItems: 'center',
-            justifyContent: 'center',
             paddingHorizontal: SPACING.screen,
         },
+        centered: { justifyContent: 'center' },
+        topSpacer: { flexGrow: 1, maxHeight: 56 },
         frame: {
             flexShrink: 1,
             width: '86%',

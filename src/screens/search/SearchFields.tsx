@@ -58,6 +58,7 @@ export const SearchFields = ({
                 key="catalogNumber"
                 inputRef={firstInputRef}
                 label="Catalog number"
+                placeholder="As on the spine or the label"
                 value={terms.catalogNumber}
                 autoFocus={!terms.catalogNumber}
                 autoCapitalize="characters"
@@ -71,6 +72,7 @@ export const SearchFields = ({
             <TermField
                 inputRef={firstInputRef}
                 label="Artist"
+                placeholder="Band or musician"
                 value={terms.artist}
                 autoFocus={!terms.artist && !terms.title}
                 autoCapitalize="words"
@@ -82,6 +84,7 @@ export const SearchFields = ({
             <TermField
                 inputRef={titleInputRef}
                 label="Title"
+                placeholder="Album name"
                 value={terms.title}
                 autoCapitalize="words"
                 onChangeText={(title) => onChange({ title })}
