@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
+from inspect import iscoroutinefunction
 from typing import Any, ClassVar, cast
 
 import orjson
@@ -76,3 +77,8 @@ def init_database(app: Flask) -> None:
         }
     }
     db.init_app(app)
+    # The extension's teardown of async sessions, which this app never opens, would make Flask
+    # start a thread and an event loop after every request.
+    app.teardown_appcontext_funcs = [
+        function for function in app.teardown_appcontext_funcs if not iscoroutinefunction(function)
+    ]

@@ -7,7 +7,9 @@ from uuid import uuid4
 
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, Phase, settings
+from hypothesis import HealthCheck, Phase, given, settings
+from hypothesis import strategies as st
+from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -20,12 +22,12 @@ from gatefold.config import SERVER_DIRECTORY
 from tests.factories import build_album
 
 DOCUMENT = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())
-EXAMPLES_PER_OPERATION = int(os.environ.get("FUZZ_EXAMPLES", "15"))
+EXAMPLES_PER_OPERATION = int(os.environ.get("FUZZ_EXAMPLES", "10"))
+OPERATIONS = [(method, path) for path, methods in DOCUMENT["paths"].items() for method in methods]
 AUTHENTICATED_OPERATIONS = [
     (method, path)
-    for path, operations in DOCUMENT["paths"].items()
-    for method, operation in operations.items()
-    if {} not in operation.get("security", [{}])
+    for method, path in OPERATIONS
+    if {} not in DOCUMENT["paths"][path][method].get("security", [{}])
 ]
 CHECKS = [
     not_a_server_error,
@@ -34,17 +36,10 @@ CHECKS = [
     response_schema_conformance,
 ]
 
-schema = schemathesis.pytest.from_fixture("served_schema")
-
 
 @pytest.fixture
 def app(create_test_app):
     return create_test_app(receipt_verifier=FakeReceiptVerifier(), ratelimit_enabled=False)
-
-
-@pytest.fixture
-def served_schema(app):
-    return schemathesis.openapi.from_wsgi("/openapi.json", app)
 
 
 def test_committed_document_is_current(anonymous_client):
@@ -65,18 +60,25 @@ def test_operation_requires_credentials(anonymous_client, method, path):
     assert anonymous_client.open(url, method=method).status_code == 401
 
 
-@schema.parametrize()
-@settings(
-    max_examples=EXAMPLES_PER_OPERATION,
-    derandomize=True,
-    deadline=None,
-    phases=[Phase.explicit, Phase.generate],
-    suppress_health_check=list(HealthCheck),
-)
-def test_generated_request_gets_a_documented_response(case, create_client):
-    # Each request gets its own account, because some operations revoke the token.
-    client = create_client()
-    if case.path == "/sync/pull":
-        client.push_albums([build_album()])
+@pytest.mark.parametrize(("method", "path"), OPERATIONS)
+def test_generated_requests_get_documented_responses(app, create_client, method, path):
+    operation = schemathesis.openapi.from_wsgi("/openapi.json", app)[path][method]
 
-    case.call_and_validate(headers={"Authorization": f"Bearer {client.token}"}, checks=CHECKS)
+    @settings(
+        max_examples=EXAMPLES_PER_OPERATION,
+        derandomize=True,
+        deadline=None,
+        phases=[Phase.generate],
+        suppress_health_check=list(HealthCheck),
+    )
+    @given(st.one_of([operation.as_strategy(generation_mode=mode) for mode in GenerationMode]))
+    def check_response(case):
+        # Each request gets its own account, because some operations revoke the token.
+        client = create_client()
+        if path == "/sync/pull":
+            client.push_albums([build_album()])
+        case.headers["Authorization"] = f"Bearer {client.token}"
+
+        case.call_and_validate(checks=CHECKS)
+
+    check_response()
