@@ -15,10 +15,10 @@ const drawCircle = (inset: string, style: string): string =>
 /** `groovePitch` is the distance between grooves, as a percentage of the radius. */
 const drawVinyl = (groovePitch: number, labelColor = accent): string =>
     [
-        drawCircle('0', 'background:#3a3836'),
+        drawCircle('0', 'background:#55514d'),
         drawCircle(
-            '0.6%',
-            `background:repeating-radial-gradient(closest-side,#0e0e0e 0,#0e0e0e ${groovePitch * 0.45}%,#2f2f2f ${groovePitch * 0.72}%,#0e0e0e ${groovePitch}%)`,
+            '0.8%',
+            `background:repeating-radial-gradient(closest-side,#0e0e0e 0,#0e0e0e ${groovePitch * 0.45}%,#414141 ${groovePitch * 0.72}%,#0e0e0e ${groovePitch}%)`,
         ),
         drawCircle(
             '2%',
@@ -61,8 +61,8 @@ const drawLogo = (scale: number): string => {
 const ICON_BACKGROUND = `<div style="position:absolute;inset:0;background:linear-gradient(${gradientTop},#24110a)"></div>`;
 
 const ASSETS = [
-    { fileName: 'discs/vinyl-small.png', size: 168, html: drawVinyl(9) },
-    { fileName: 'discs/vinyl-large.png', size: 640, html: drawVinyl(3.2) },
+    { fileName: 'discs/vinyl-small.png', size: 168, html: drawVinyl(11) },
+    { fileName: 'discs/vinyl-large.png', size: 640, html: drawVinyl(4) },
     { fileName: 'discs/cd-small.png', size: 168, html: drawCd() },
     { fileName: 'discs/cd-large.png', size: 640, html: drawCd() },
     { fileName: 'icon.png', size: 1024, html: ICON_BACKGROUND + drawLogo(0.74) },

@@ -75,6 +75,7 @@ export const FloatingTabBar = ({
         <View style={[styles.container, { paddingBottom }]}>
             <LinearGradient
                 colors={[colors.backgroundTransparent, colors.background]}
+                locations={[0, 0.85]}
                 style={[StyleSheet.absoluteFill, styles.fade]}
             />
             <View style={styles.pill}>
@@ -106,7 +107,7 @@ const useStyles = createThemedStyles((colors) =>
             justifyContent: 'center',
             gap: 10,
             paddingTop: SPACING.xl,
-            paddingHorizontal: SPACING.lg,
+            paddingHorizontal: SPACING.screen,
             pointerEvents: 'box-none',
         },
         fade: { pointerEvents: 'none' },

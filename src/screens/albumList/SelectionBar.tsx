@@ -29,7 +29,7 @@ export const SelectionBar = ({ selection, list }: SelectionBarProps): ReactEleme
             label: 'Delete',
             icon: 'trash-outline',
             isDestructive: true,
-            onPress: selection.deleteSelected,
+            onPress: () => void selection.deleteSelected(),
         },
     ];
 
@@ -43,7 +43,7 @@ export const SelectionBar = ({ selection, list }: SelectionBarProps): ReactEleme
                     style={styles.action}
                 >
                     <IconTile icon={icon} size={40} tone={isDestructive ? 'danger' : 'accent'} />
-                    <AppText variant="micro" isCentered>
+                    <AppText variant="caption" isCentered>
                         {label}
                     </AppText>
                 </AppPressable>

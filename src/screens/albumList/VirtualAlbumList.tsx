@@ -8,6 +8,7 @@ import type { AlbumSelection } from '../../hooks/useAlbumSelection';
 import type { AlbumRange, AlbumWindow } from '../../hooks/useAlbumWindow';
 import { useFeedback } from '../../hooks/useFeedback';
 import { SPACING } from '../../theme';
+import type { AlbumListItem } from '../../types/albumList';
 import { AlbumListRow } from './AlbumListRow';
 import { AlbumTile, SkeletonTile } from './AlbumTile';
 import { ALPHABET_INDEX_WIDTH, AlphabetIndex } from './AlphabetIndex';
@@ -16,7 +17,18 @@ import type { ColumnLayout } from './useColumnLayout';
 const MIN_INDEXED_ITEM_COUNT = 10;
 const POSITION_MAINTENANCE = { disabled: true };
 
-export type AlbumListHandle = FlashListRef<number>;
+/** Null stands for an album that is not loaded. */
+type CellItem = AlbumListItem | null;
+
+export type AlbumListHandle = FlashListRef<CellItem>;
+
+const buildCellItems = ({ offset, items }: AlbumRange, itemCount: number): CellItem[] => {
+    const cellItems = Array<CellItem>(itemCount).fill(null);
+    cellItems.splice(offset, items.length, ...items);
+    return cellItems;
+};
+
+const getCellKey = (item: CellItem, index: number): string => item?.id ?? `index:${index}`;
 
 interface VirtualAlbumListProps {
     listRef: RefObject<AlbumListHandle | null>;
@@ -51,7 +63,7 @@ export const VirtualAlbumList = ({
     const paddingLeft = SPACING.screen - gap / 2;
     const paddingRight = (hasAlphabetIndex ? ALPHABET_INDEX_WIDTH : SPACING.screen) - gap / 2;
     const cellWidth = (listWidth - paddingLeft - paddingRight) / columnCount - gap;
-    const indices = useMemo(() => [...Array(itemCount).keys()], [itemCount]);
+    const cellItems = useMemo(() => buildCellItems(range, itemCount), [range, itemCount]);
 
     useEffect(() => {
         listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -62,9 +74,8 @@ export const VirtualAlbumList = ({
         [navigation],
     );
 
-    const renderItem = useCallback<ListRenderItem<number>>(
-        ({ index }) => {
-            const item = range.items[index - range.offset];
+    const renderItem = useCallback<ListRenderItem<CellItem>>(
+        ({ item }) => {
             const Cell = isGrid ? AlbumTile : AlbumListRow;
             const Placeholder = isGrid ? SkeletonTile : SkeletonRow;
             return (
@@ -73,8 +84,8 @@ export const VirtualAlbumList = ({
                         <Cell
                             item={item}
                             width={cellWidth}
-                            searchText={item.searchDetails ? range.query.searchText : ''}
-                            marksWishes={!range.query.filter.list}
+                            searchText={item.searchDetails ? searchText : ''}
+                            marksWishes={!filter.list}
                             isSelected={selectedIds.size > 0 ? selectedIds.has(item.id) : undefined}
                             onOpen={openAlbum}
                             onToggle={toggleAlbum}
@@ -85,7 +96,7 @@ export const VirtualAlbumList = ({
                 </View>
             );
         },
-        [range, isGrid, gap, cellWidth, selectedIds, openAlbum, toggleAlbum],
+        [searchText, filter.list, isGrid, gap, cellWidth, selectedIds, openAlbum, toggleAlbum],
     );
 
     const reportVisibleIndex = (): void =>
@@ -104,7 +115,8 @@ export const VirtualAlbumList = ({
                 key={`${isGrid}-${columnCount}`}
                 ref={listRef}
                 testID="album-list"
-                data={indices}
+                data={cellItems}
+                keyExtractor={getCellKey}
                 renderItem={renderItem}
                 numColumns={columnCount}
                 // iOS ignores the status bar tap when several scroll views accept it.
