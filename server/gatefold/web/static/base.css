@@ -142,6 +142,12 @@ main {
     min-height: clamp(4.25rem, 8vw, 5.5rem);
 }
 
+@media (width < 23rem) {
+    .site-header .chip .icon {
+        display: none;
+    }
+}
+
 .brand {
     display: inline-flex;
     align-items: center;

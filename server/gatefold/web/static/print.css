@@ -72,6 +72,12 @@ h1,
     break-inside: avoid;
 }
 
+@media screen and (width < 34rem) {
+    .albums .album > .album-pressing {
+        display: none;
+    }
+}
+
 @media print {
     @page {
         margin: 16mm;
