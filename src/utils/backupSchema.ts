@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ALBUM_FORMATS, ALBUM_LISTS, GRADES } from '../types/album';
 import type { BackupAlbum } from '../types/transfer';
+import { MAX_REVISION_COUNT } from './albumRevision';
 import { normalizeBarcode } from './barcode';
 import {
     MAX_DISC_NUMBER,
@@ -16,6 +17,7 @@ import {
     getMaxReleaseYear,
 } from './limits';
 import { CURRENCY_PATTERN, PRICE_PATTERN } from './price';
+import { removeUnstorableCharacters } from './text';
 import { exceedsLength } from './textLength';
 
 export const BACKUP_FORMAT = 'gatefold-backup';
@@ -24,17 +26,14 @@ export const BACKUP_VERSION = 1;
 
 const MAX_ALBUM_ID_LENGTH = 500;
 const MAX_REVISION_ID_LENGTH = 64;
-const MAX_REVISION_COUNT = 20;
 const MAX_URL_LENGTH = 2_000;
 /** A key becomes a file name, so it has no path separator and no leading dot. */
 const COVER_KEY_PATTERN = /^[\w-][\w.-]{0,127}$/;
-/** NUL and, because of the `u` flag, unpaired surrogates only. The server stores neither. */
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
 const createTextSchema = (maxLength: number): z.ZodString =>
     z
         .string()
-        .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, ''))
+        .overwrite(removeUnstorableCharacters)
         .refine((text) => !exceedsLength(text, maxLength));
 
 const requiredText = createTextSchema(MAX_TEXT_LENGTH).regex(/\S/);

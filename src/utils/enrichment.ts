@@ -1,6 +1,11 @@
 import type { Album, AlbumChanges, ReleaseFields } from '../types/album';
 import type { LookupQuery, LookupResult } from '../types/lookup';
-import { hasSameBarcode, hasSharedCatalogNumber, splitCatalogNumbers } from './pressingIdentifiers';
+import {
+    getPressingKeys,
+    hasCompatibleYear,
+    hasSharedCatalogKey,
+    splitCatalogNumbers,
+} from './pressingIdentifiers';
 import { getNameKey } from './text';
 
 type ReleasePredicate = (album: ReleaseFields, release: LookupResult) => boolean;
@@ -36,11 +41,12 @@ const hasSameYear: ReleasePredicate = (album, release) =>
     album.releaseYear !== null && album.releaseYear === release.releaseYear;
 
 /** A reissue often keeps the catalog number, so another barcode or year rules a pressing out. */
-const isSamePressing: ReleasePredicate = (album, release) =>
-    album.barcode && release.barcode
-        ? hasSameBarcode(album, release)
-        : hasSharedCatalogNumber(album, release) &&
-          (!album.releaseYear || !release.releaseYear || hasSameYear(album, release));
+const isSamePressing: ReleasePredicate = (album, release) => {
+    const [albumKeys, releaseKeys] = [getPressingKeys(album), getPressingKeys(release)];
+    return albumKeys.barcode && releaseKeys.barcode
+        ? albumKeys.barcode === releaseKeys.barcode
+        : hasSharedCatalogKey(albumKeys, releaseKeys) && hasCompatibleYear(albumKeys, releaseKeys);
+};
 
 /** The server also returns approximate matches, so each result is checked against `query`. */
 const isExactMatch = (album: ReleaseFields, query: LookupQuery, release: LookupResult): boolean => {
@@ -62,7 +68,7 @@ const PREFERENCES: ReleasePredicate[] = [
     hasSameTitle,
     hasSameArtist,
     isSamePressing,
-    hasSharedCatalogNumber,
+    (album, release) => hasSharedCatalogKey(getPressingKeys(album), getPressingKeys(release)),
     hasSameYear,
     (album, release) => album.country !== null && album.country === release.country,
 ];

@@ -2,7 +2,12 @@ import type { ReleaseFields } from '../types/album';
 import { normalizeBarcode } from './barcode';
 import { getCompactKey } from './text';
 
-type Identifiers = Pick<ReleaseFields, 'barcode' | 'catalogNumber'>;
+/** What identifies a pressing, in comparable form. */
+export interface PressingKeys {
+    barcode: string | null;
+    catalogKeys: string[];
+    releaseYear: number | null;
+}
 
 /** A release on two labels has a comma-separated catalog number for each. */
 export const splitCatalogNumbers = (catalogNumber: string | null): string[] =>
@@ -11,14 +16,18 @@ export const splitCatalogNumbers = (catalogNumber: string | null): string[] =>
         .map((number) => number.trim())
         .filter(Boolean);
 
-export const hasSharedCatalogNumber = (first: Identifiers, second: Identifiers): boolean => {
-    const firstKeys = splitCatalogNumbers(first.catalogNumber).map(getCompactKey);
-    return splitCatalogNumbers(second.catalogNumber).some((number) =>
-        firstKeys.includes(getCompactKey(number)),
-    );
-};
+export const getPressingKeys = ({
+    barcode,
+    catalogNumber,
+    releaseYear,
+}: Pick<ReleaseFields, 'barcode' | 'catalogNumber' | 'releaseYear'>): PressingKeys => ({
+    barcode: barcode && normalizeBarcode(barcode),
+    catalogKeys: splitCatalogNumbers(catalogNumber).map(getCompactKey),
+    releaseYear,
+});
 
-export const hasSameBarcode = (first: Identifiers, second: Identifiers): boolean =>
-    first.barcode !== null &&
-    second.barcode !== null &&
-    normalizeBarcode(first.barcode) === normalizeBarcode(second.barcode);
+export const hasSharedCatalogKey = (first: PressingKeys, second: PressingKeys): boolean =>
+    first.catalogKeys.some((key) => second.catalogKeys.includes(key));
+
+export const hasCompatibleYear = (first: PressingKeys, second: PressingKeys): boolean =>
+    !first.releaseYear || !second.releaseYear || first.releaseYear === second.releaseYear;

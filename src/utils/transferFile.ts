@@ -40,4 +40,4 @@ export const assertRowCount = (rowCount: number, maxRowCount = MAX_IMPORT_ROW_CO
 
 /** Removes control characters other than tab and line feed. The server rejects NUL. */
 export const removeControlCharacters = (text: string): string =>
-    text.replace(/[\v\f]/g, '\n').replace(/[\0-\x08\x0e-\x1f\x7f]/g, '');
+    text.replace(/[\v\f]/g, '\n').replace(/[\0-\x08\x0e-\x1f\x7f-\x9f]/g, '');

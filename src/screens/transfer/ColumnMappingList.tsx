@@ -20,18 +20,27 @@ const formatSample = (text: string): string =>
 const getColumnName = (column: CsvColumn): string =>
     formatSample(column.header) || `Column ${column.index + 1}`;
 
+export const IgnoredColumnsBanner = ({
+    columns,
+}: {
+    columns: CsvColumn[];
+}): ReactElement | null => {
+    const names = columns.filter(({ target }) => target === 'ignored').map(getColumnName);
+    if (names.length === 0) {
+        return null;
+    }
+    const noun = names.length === 1 ? 'Column' : 'Columns';
+    return <Banner icon="eye-off-outline" title={`${noun} left out: ${names.join(', ')}`} />;
+};
+
 export const ColumnMappingList = ({ mapping }: { mapping: CsvMapping }): ReactElement => {
     const { columns, headerRow } = mapping.table;
     // The column outlasts `isOpen`, so that the sheet keeps its content while it closes.
     const [sheet, setSheet] = useState<{ column: CsvColumn; isOpen: boolean } | null>(null);
-    const ignoredNames = columns.filter(({ target }) => target === 'ignored').map(getColumnName);
 
     return (
         <>
             <SectionLabel title="Columns" detail="Tap to change" />
-            {ignoredNames.length > 0 && (
-                <Banner icon="eye-off-outline" title={`Left out: ${ignoredNames.join(', ')}`} />
-            )}
             <RowGroup>
                 <ToggleRow
                     title="File has column names"

@@ -13,7 +13,7 @@ import { ALBUM_LISTS, type AlbumFields } from '../../types/album';
 import type { CsvFile, TransferProgress } from '../../types/transfer';
 import { SOURCE_CONVENTIONS } from '../../utils/csv/sources';
 import { formatCount, joinDetails, LIST_LABELS } from '../../utils/labels';
-import { ColumnMappingList } from './ColumnMappingList';
+import { ColumnMappingList, IgnoredColumnsBanner } from './ColumnMappingList';
 import { DateOrderCard } from './DateOrderCard';
 import { ImportPreview } from './ImportPreview';
 
@@ -46,6 +46,7 @@ const CsvChoices = ({ mapping }: { mapping: CsvMapping }): ReactElement => {
                     onChange={(dateOrder) => updateOptions({ dateOrder })}
                 />
             )}
+            <IgnoredColumnsBanner columns={mapping.table.columns} />
             {defaultCounts.list < content.albums.length && (
                 <Banner icon="albums-outline" title={describeLists(content.albums)} />
             )}

@@ -20,7 +20,7 @@ export const EnrichmentCard = (): ReactElement | null => {
                 title={`Found details for ${formatProgress({ completedCount: matchedCount, totalCount })}`}
                 subtitle={
                     matchedCount < totalCount
-                        ? 'Open any other album to search for its details.'
+                        ? 'For the rest, open the album and choose Find Details.'
                         : 'Your own entries were left as they are.'
                 }
             />

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Card } from '../../components';
 import { type ColorRole, SPACING } from '../../theme';
+
+const MIN_TILE_WIDTH = 84;
 
 interface ImportCountsProps {
     newCount: number;
@@ -15,6 +17,7 @@ export const ImportCounts = ({
     presentCount,
     skippedCount,
 }: ImportCountsProps): ReactElement => {
+    const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
     const tiles: { label: string; count: number; color: ColorRole }[] = [
         { label: 'new', count: newCount, color: 'accent' },
         { label: 'already here', count: presentCount, color: 'text' },
@@ -29,9 +32,15 @@ export const ImportCounts = ({
                     role="group"
                     aria-label={`${count.toLocaleString()} ${label}`}
                     isPadded={false}
-                    style={styles.tile}
+                    style={[styles.tile, { flexBasis }]}
                 >
-                    <AppText variant="heading" color={count > 0 ? color : 'textMuted'} isTabular>
+                    <AppText
+                        variant="heading"
+                        color={count > 0 ? color : 'textMuted'}
+                        isTabular
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                    >
                         {count.toLocaleString()}
                     </AppText>
                     <AppText variant="secondary" color="textMuted">
@@ -45,5 +54,10 @@ export const ImportCounts = ({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-    tile: { flexGrow: 1, minWidth: '28%', paddingHorizontal: 14, paddingVertical: SPACING.md },
+    tile: {
+        flexGrow: 1,
+        paddingLeft: SPACING.lg,
+        paddingRight: SPACING.xs,
+        paddingVertical: SPACING.md,
+    },
 });

@@ -108,6 +108,13 @@ export const ImportPreview = ({
                         message="The backup has later changes than this phone."
                     />
                 )}
+                {plan.presentCount > 0 && newCount + plan.updatedCount === 0 && (
+                    <Banner
+                        tone="success"
+                        title="Nothing new in this file"
+                        message="You already have these albums, so none will be added twice."
+                    />
+                )}
                 {choices}
                 {newCount > 0 && (
                     <View>

@@ -9,7 +9,6 @@ import { MAX_TEXT_LENGTH } from '../../utils/limits';
 import { truncateText } from '../../utils/textLength';
 import {
     assertFileSize,
-    assertRowCount,
     MAX_BACKUP_BYTES,
     MAX_CSV_BYTES,
     TransferFileError,
@@ -32,7 +31,6 @@ const parseBackup = (fileName: string, { createdAt, entries }: ArchiveContent): 
     const records = [...entries]
         .filter(([path]) => path.startsWith(ALBUM_DIRECTORY))
         .flatMap(([, bytes]) => z.array(z.unknown()).parse(decodeJson(bytes)));
-    assertRowCount(records.length);
 
     const backup: BackupContent = {
         kind: 'backup',

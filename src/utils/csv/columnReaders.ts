@@ -19,6 +19,7 @@ interface MappedColumn extends CsvColumn {
 }
 
 const TEN_POINT_SCALE = 10;
+const PRICE_FIELDS: CsvField[] = ['purchasePrice', 'maxPrice'];
 
 const isMapped = (column: CsvColumn): column is MappedColumn => column.target !== 'ignored';
 
@@ -61,31 +62,36 @@ export const createColumnReaders = (table: CsvTable, options: CsvOptions): Colum
     const tableContext = {
         dateOrder: detectDateOrder(table).dateOrder ?? options.dateOrder,
         decimalSeparator:
-            detectDecimalSeparator(getFieldValues(table, ['purchasePrice', 'maxPrice'])) ??
+            detectDecimalSeparator(getFieldValues(table, PRICE_FIELDS)) ??
             conventions.decimalSeparator ??
             null,
+        defaultCurrency: options.currency,
         ratingScale: hasTenPointRatings ? TEN_POINT_SCALE : MAX_RATING,
         isFormatEdition: conventions.isFormatEdition ?? false,
-    } satisfies Partial<CellContext>;
+    };
 
     const createReader = (column: MappedColumn): ColumnReader => {
         const notePrefix = getNotePrefix(column, conventions);
-        const headerCurrency = parseHeaderCurrency(column.header, options.currency);
+        const context: CellContext = {
+            ...tableContext,
+            headerCurrency: parseHeaderCurrency(column.header, options.currency),
+        };
+        const readCell = (cell: string, cellContext: CellContext): ColumnValue => {
+            const text = conventions.cleanValue(cell, column.target);
+            const { fields, needsNote, skipReason } = parseCell(text, column.target, cellContext);
+            return { fields, needsNote, skipReason, noteLine: `${notePrefix}${text}` };
+        };
+        const isPrice = PRICE_FIELDS.includes(column.target);
         // Most columns repeat a few values, so each distinct value is parsed once.
         const cache = new Map<string, ColumnValue>();
+
         return (row, defaultCurrency) => {
             const cell = row.cells[column.index] ?? '';
-            const cacheKey = `${defaultCurrency}${cell}`;
-            let value = cache.get(cacheKey);
-            if (!value) {
-                const text = conventions.cleanValue(cell, column.target);
-                const context = { ...tableContext, headerCurrency, defaultCurrency };
-                value = {
-                    ...parseCell(text, column.target, context),
-                    noteLine: `${notePrefix}${text}`,
-                };
-                cache.set(cacheKey, value);
+            if (isPrice && defaultCurrency !== options.currency) {
+                return readCell(cell, { ...context, defaultCurrency });
             }
+            const value = cache.get(cell) ?? readCell(cell, context);
+            cache.set(cell, value);
             return value;
         };
     };

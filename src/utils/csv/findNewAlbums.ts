@@ -1,17 +1,22 @@
 import type { AlbumFields } from '../../types/album';
-import { normalizeBarcode } from '../barcode';
-import { hasSameBarcode, hasSharedCatalogNumber } from '../pressingIdentifiers';
+import {
+    getPressingKeys,
+    hasCompatibleYear,
+    hasSharedCatalogKey,
+    type PressingKeys,
+} from '../pressingIdentifiers';
 import { getNameKey } from '../text';
 
 interface Entry<Fields extends AlbumFields = AlbumFields> {
     album: Fields;
     nameKey: string;
+    pressing: PressingKeys;
 }
 
 /** Pairs a row with a stored album that has the same non-null key and satisfies `isMatch`. */
 interface MatchRule {
     getKey: (entry: Entry) => string | null;
-    isMatch?: (row: AlbumFields, stored: AlbumFields) => boolean;
+    isMatch?: (row: Entry, stored: Entry) => boolean;
 }
 
 /** Enrichment may have filled these in since the row was imported. */
@@ -39,6 +44,7 @@ const COPY_FIELDS = [
 
 const createEntry = <Fields extends AlbumFields>(album: Fields): Entry<Fields> => ({
     album,
+    pressing: getPressingKeys(album),
     nameKey: [album.list, album.format, getNameKey(album.artist), getNameKey(album.title)].join(
         '\0',
     ),
@@ -53,14 +59,13 @@ const countReleaseValues = (album: AlbumFields): number =>
     RELEASE_FIELDS.reduce((count, field) => count + Number(album[field] !== null), 0);
 
 /** Compares the most specific identifier that both albums have. */
-const canBeSamePressing = (row: AlbumFields, stored: AlbumFields): boolean => {
+const canBeSamePressing = ({ pressing: row }: Entry, { pressing: stored }: Entry): boolean => {
     if (row.barcode && stored.barcode) {
-        return hasSameBarcode(row, stored);
+        return row.barcode === stored.barcode;
     }
-    if (row.catalogNumber && stored.catalogNumber) {
-        return hasSharedCatalogNumber(row, stored);
-    }
-    return !row.releaseYear || !stored.releaseYear || row.releaseYear === stored.releaseYear;
+    return row.catalogKeys.length > 0 && stored.catalogKeys.length > 0
+        ? hasSharedCatalogKey(row, stored)
+        : hasCompatibleYear(row, stored);
 };
 
 /** Strictest first, so that each stored album is paired with the row that it came from. */
@@ -68,11 +73,14 @@ const MATCH_RULES: MatchRule[] = [
     { getKey: createKeyGetter([...COPY_FIELDS, ...RELEASE_FIELDS]) },
     {
         getKey: createKeyGetter(COPY_FIELDS),
-        isMatch: (row, stored) =>
+        isMatch: ({ album: row }, { album: stored }) =>
             RELEASE_FIELDS.every((field) => row[field] === null || row[field] === stored[field]),
     },
-    { getKey: ({ album }) => album.barcode && `${album.list}${normalizeBarcode(album.barcode)}` },
-    { getKey: ({ album, nameKey }) => album.catalogNumber && nameKey, isMatch: canBeSamePressing },
+    { getKey: ({ album, pressing }) => pressing.barcode && `${album.list}${pressing.barcode}` },
+    {
+        getKey: ({ album, nameKey }) => (album.catalogNumber ? nameKey : null),
+        isMatch: canBeSamePressing,
+    },
     { getKey: ({ nameKey }) => nameKey, isMatch: canBeSamePressing },
 ];
 
@@ -90,7 +98,7 @@ const removeMatches = (rows: Set<Entry>, storedEntries: Set<Entry>, rule: MatchR
     for (const row of rows) {
         const candidates = entriesByKey.get(rule.getKey(row)) ?? [];
         const index = candidates.findLastIndex(
-            (candidate) => rule.isMatch?.(row.album, candidate.album) ?? true,
+            (candidate) => rule.isMatch?.(row, candidate) ?? true,
         );
         const match = candidates[index];
         if (match) {

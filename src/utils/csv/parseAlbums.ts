@@ -1,20 +1,38 @@
-import type { AlbumChanges } from '../../types/album';
+import type { AlbumDraft } from '../../types/album';
 import type { CsvOptions, CsvRow, CsvTable, ParsedAlbums } from '../../types/csvImport';
-import { createAlbumDraft } from '../albumDraft';
+import { type AlbumDefaults, EMPTY_ALBUM_CONTENT } from '../albumDraft';
 import { joinDetails } from '../labels';
 import { MAX_NOTES_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 import { exceedsLength, truncateText } from '../textLength';
 import { type ColumnReader, createColumnReaders } from './columnReaders';
 
+type RequiredField = keyof AlbumDefaults | 'artist' | 'title';
+
+/** An album whose required fields are null until the row or the options set them. */
+type RowFields = Omit<AlbumDraft, RequiredField> & {
+    [Field in RequiredField]: AlbumDraft[Field] | null;
+};
+
 interface ParsedRow {
-    fields: AlbumChanges;
+    fields: RowFields;
     skipReason: string | undefined;
 }
 
 const SUMMARY_CELL_COUNT = 3;
 
+/** It has every key already: adding keys one at a time puts an object into a slow representation. */
+const EMPTY_ROW_FIELDS: RowFields = {
+    ...EMPTY_ALBUM_CONTENT,
+    artist: null,
+    title: null,
+    list: null,
+    format: null,
+    currency: null,
+    addedAt: undefined,
+};
+
 const parseRow = (row: CsvRow, readers: ColumnReader[], defaultCurrency: string): ParsedRow => {
-    const fields: AlbumChanges & Record<string, unknown> = {};
+    const fields: RowFields & Record<string, unknown> = { ...EMPTY_ROW_FIELDS };
     const noteLines: string[] = [];
     let skipReason: string | undefined;
     for (const readColumn of readers) {
@@ -36,7 +54,7 @@ const parseRow = (row: CsvRow, readers: ColumnReader[], defaultCurrency: string)
     return { fields, skipReason };
 };
 
-const findContentError = ({ artist, title, notes = '' }: AlbumChanges): string | undefined => {
+const findContentError = ({ artist, title, notes }: RowFields): string | undefined => {
     if (!artist) {
         return title ? 'No artist' : 'No artist or title';
     }
@@ -60,7 +78,6 @@ const findLayoutError = (row: CsvRow, headers: string[], rowWidth: number): stri
 
 /** Converts each data row of `table` into an album within the field limits, or a skipped row. */
 export const parseAlbums = (table: CsvTable, options: CsvOptions): ParsedAlbums => {
-    const { list, format, currency } = options;
     const readers = createColumnReaders(table, options);
     const headers = table.headerRow?.cells;
     const rowWidth = Math.max(
@@ -75,7 +92,7 @@ export const parseAlbums = (table: CsvTable, options: CsvOptions): ParsedAlbums 
         defaultCounts: { list: 0, format: 0 },
     };
     for (const row of table.dataRows) {
-        const { fields, skipReason } = parseRow(row, readers, currency);
+        const { fields, skipReason } = parseRow(row, readers, options.currency);
         const reason =
             (headers && findLayoutError(row, headers, rowWidth)) ??
             findContentError(fields) ??
@@ -90,9 +107,12 @@ export const parseAlbums = (table: CsvTable, options: CsvOptions): ParsedAlbums 
                 reason,
             });
         } else {
-            result.albums.push(createAlbumDraft({ list, format, currency, ...fields }));
             result.defaultCounts.list += Number(!fields.list);
             result.defaultCounts.format += Number(!fields.format);
+            fields.list ??= options.list;
+            fields.format ??= options.format;
+            fields.currency ??= options.currency;
+            result.albums.push(fields as AlbumDraft);
         }
     }
     return result;
