@@ -16,7 +16,7 @@ interface TransferHeroProps {
 const MAX_COVER_SIZE = 124;
 
 /** Without a cover URL, each draws the pattern that its title selects. */
-const DECORATIVE_ALBUMS = ['A', 'B', 'C', 'D'].map((title): HeroAlbum => ({
+const DECORATIVE_ALBUMS = ['Disco', 'Soul', 'Jazz', 'Gospel'].map((title): HeroAlbum => ({
     artist: 'Gatefold',
     title,
     coverUrl: null,

@@ -63,14 +63,14 @@ export const createArchiveWriter = (hashBytes: HashBytes): ArchiveWriter => {
     };
 
     const writeEntry = (path: string, bytes: Bytes): void => {
+        unpackedByteCount += bytes.length;
+        assertRestorableSize();
         // Photos are compressed already.
         const entry = path.startsWith(COVER_DIRECTORY)
             ? new ZipPassThrough(path)
             : new ZipDeflate(path, { level: 1 });
         zip.add(entry);
         entry.push(bytes, true);
-        unpackedByteCount += bytes.length;
-        assertRestorableSize();
     };
 
     return {

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildCsv, DISCOGS_CSV, encodeText } from '../../support/csvFixtures';
 import { buildDraft } from '../../support/factories';
 import { createFakeFlag } from '../../support/fakePlatform';
 import { openNodeSqlite } from '../../support/nodeSqlite';
+import { createJsonResponse } from '../../support/recordingNetwork';
 import { pressButton, renderApp } from '../../support/renderApp';
 import { createTestServices } from '../../support/testServices';
 
@@ -18,6 +19,9 @@ const previewFile = async (file, overrides = {}) => {
 };
 
 const selectOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
+
+/** `fireEvent` would await the handler, which resolves only after the prompt is answered. */
+const openPrompt = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -39,7 +43,7 @@ it('imports offline with the chosen column and list, and undoes it', async () =>
     await screen.findByText('1 album imported');
     expect(await albumService.countAlbums()).toEqual({ collection: 0, wishlist: 1 });
 
-    await pressButton('Undo Import');
+    await openPrompt('Undo Import');
     await pressButton('Undo');
     await screen.findByText('Import undone');
     expect(await albumService.countAlbums()).toEqual({ collection: 0, wishlist: 0 });
@@ -61,11 +65,15 @@ it('says how to save a file that is not UTF-8', async () => {
 });
 
 it('imports the whole file after a purchase', async () => {
-    await previewFile(buildCsv(120));
+    await previewFile(buildCsv(120), {
+        online: createFakeFlag(true),
+        fetch: async () => createJsonResponse({ unlocked: true }),
+    });
     await screen.findByText('Room for 100 of 120 albums');
 
-    await pressButton('Unlock and Import All');
+    await openPrompt('Unlock and Import All');
     await pressButton(/^Buy for/);
+    await pressButton('Continue');
 
     expect(await screen.findByText('120 albums imported')).toBeVisible();
 });
