@@ -16,7 +16,7 @@ export const StartupErrorScreen = ({ error, onRetry }: StartupErrorScreenProps):
             message="Nothing was deleted. Check that your phone has free space and that Gatefold is up to date, then try again."
         >
             <Button label="Retry" icon="refresh" onPress={onRetry} />
-            <AppText variant="caption" color="textMuted" isCentered selectable>
+            <AppText variant="caption" color="textMuted" isCentered selectable numberOfLines={2}>
                 {String(getRootCause(error))}
             </AppText>
         </StateView>

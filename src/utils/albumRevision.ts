@@ -53,3 +53,32 @@ export const reviseAlbum = (
     syncState: 'pending',
     syncError: null,
 });
+
+interface FormEdit {
+    openedAlbum: Album;
+    /** Differs from `openedAlbum` if the album was written while the form was open. */
+    storedAlbum: Album;
+    changes: AlbumChanges;
+}
+
+/**
+ * Returns the version that saving a form creates. Its revision history is the opened version's,
+ * so the server keeps a version that was synced meanwhile as a conflict copy. A pending version
+ * has not reached the server, so its values stay in the fields that the form did not change.
+ */
+export const applyFormEdit = (
+    { openedAlbum, storedAlbum, changes }: FormEdit,
+    context: RevisionContext,
+): Album => {
+    const editedFields = Object.entries(changes).filter(
+        ([key, value]) => JSON.stringify(value) !== JSON.stringify(openedAlbum[key as keyof Album]),
+    );
+    const content = storedAlbum.syncState === 'pending' ? storedAlbum : openedAlbum;
+    const { ownerId, updatedAt, syncedRevisionId } = storedAlbum;
+    const { revisionIds, deleted } = openedAlbum;
+    return reviseAlbum(
+        { ...content, ownerId, updatedAt, syncedRevisionId, revisionIds, deleted },
+        Object.fromEntries(editedFields),
+        context,
+    );
+};

@@ -19,7 +19,8 @@ export const ManualEntryScreen = ({
     const addAlbum = useAddAlbum();
 
     const closeForm = (draft: AlbumDraft): void => {
-        if (scanItemId) {
+        // After a scan, return to the camera for the next album.
+        if (scanItemId || initialFields.barcode) {
             navigation.goBack();
         } else {
             navigation.popTo('Home', {

@@ -1,5 +1,10 @@
 import type { Album, AlbumChanges, AlbumDraft } from '../../types/album';
-import { createAlbum, reviseAlbum, type RevisionContext } from '../../utils/albumRevision';
+import {
+    applyFormEdit,
+    createAlbum,
+    reviseAlbum,
+    type RevisionContext,
+} from '../../utils/albumRevision';
 import type { SqlExecutor } from '../database/database';
 import { readAlbums, writeAlbums, type ProgressListener } from './albumRows';
 
@@ -80,14 +85,7 @@ export const createAlbumWriter = ({
             ),
         async editAlbum(openedAlbum, changes) {
             const [storedAlbum = openedAlbum] = await readAlbums(transaction, [openedAlbum.id]);
-            // The revision history is the opened version's. If sync replaced that version while
-            // the form was open, the server then keeps the replacement as a conflict copy.
-            const { ownerId, updatedAt, syncedRevisionId } = storedAlbum;
-            const album = reviseAlbum(
-                { ...openedAlbum, ownerId, updatedAt, syncedRevisionId },
-                changes,
-                context,
-            );
+            const album = applyFormEdit({ openedAlbum, storedAlbum, changes }, context);
             await storeAlbums([album]);
             return album;
         },

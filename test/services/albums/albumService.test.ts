@@ -64,6 +64,15 @@ describe('writes', () => {
         expect(editedAlbum.revisionIds.slice(1)).toEqual(album.revisionIds);
     });
 
+    it('keeps an unsent write that was made while the form was open', async () => {
+        const { albums, album } = await createFixture();
+        await albums.enrichAlbums([album.id], () => ({ genre: 'Jazz' }));
+
+        const editedAlbum = await albums.editAlbum(album, { genre: null, rating: 4 });
+
+        expect(editedAlbum).toMatchObject({ genre: 'Jazz', rating: 4 });
+    });
+
     it('keeps at most 20 revision ids', async () => {
         const { albums, album } = await createFixture();
         for (let editCount = 0; editCount < 25; editCount += 1) {
