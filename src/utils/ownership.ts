@@ -1,5 +1,6 @@
 import type { Album, AlbumFields, ReleaseFields } from '../types/album';
-import { hasSameBarcode, hasSharedCatalogNumber } from './pressingIdentifiers';
+import { normalizeBarcode } from './barcode';
+import { getPressingKeys, hasSharedCatalogKey } from './pressingIdentifiers';
 
 // In this module, `matches` are the albums that share a release's barcode, or its artist and title.
 
@@ -12,6 +13,11 @@ export interface Ownership {
     wish: Album | undefined;
 }
 
+const hasSameBarcode = (album: ReleaseFields, release: ReleaseFields): boolean => {
+    const barcode = normalizeBarcode(album.barcode ?? '');
+    return barcode !== null && barcode === normalizeBarcode(release.barcode ?? '');
+};
+
 /** Compares the most specific identifier that both have. Without one, the format decides. */
 export const isCopyOfRelease = (album: ReleaseFields, release: ReleaseFields): boolean => {
     if (album.barcode && release.barcode) {
@@ -23,7 +29,11 @@ export const isCopyOfRelease = (album: ReleaseFields, release: ReleaseFields): b
     if (album.sourceId && release.sourceId) {
         return album.sourceId === release.sourceId;
     }
-    return !album.catalogNumber || !release.catalogNumber || hasSharedCatalogNumber(album, release);
+    return (
+        !album.catalogNumber ||
+        !release.catalogNumber ||
+        hasSharedCatalogKey(getPressingKeys(album), getPressingKeys(release))
+    );
 };
 
 export const getOwnership = (release: ReleaseFields, matches: Album[]): Ownership => {
