@@ -16,6 +16,12 @@ export const createBrowserServices = (apiUrl: string): Omit<Services, 'billing'>
     // expo-camera would otherwise load the barcode decoder from a CDN.
     prepareZXingModule({ overrides: { locateFile: () => zxingReaderUrl } });
 
+    // A multiline TextInput grows with its text on a phone.
+    document.head.insertAdjacentHTML(
+        'beforeend',
+        '<style>textarea { field-sizing: content }</style>',
+    );
+
     const portableServices = createPortableServices(apiUrl);
     const coverFiles = createBrowserCoverFiles();
 

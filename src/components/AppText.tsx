@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { type ColorRole, type TextVariant, TYPOGRAPHY, useTheme } from '../theme';
+import { type ColorRole, createThemedStyles, type TextVariant, TYPOGRAPHY } from '../theme';
 
 interface AppTextProps extends TextProps {
     variant?: TextVariant;
@@ -19,13 +19,13 @@ export const AppText = ({
     style,
     ...textProps
 }: AppTextProps): ReactElement => {
-    const { colors } = useTheme();
+    const colorStyles = useColorStyles();
     return (
         <Text
             {...textProps}
             style={[
                 styles[variant],
-                { color: colors[color] },
+                colorStyles[color],
                 isTabular && styles.tabular,
                 isCentered && styles.centered,
                 style,
@@ -33,6 +33,12 @@ export const AppText = ({
         />
     );
 };
+
+const useColorStyles = createThemedStyles((colors) =>
+    StyleSheet.create(
+        Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+    ),
+);
 
 const styles = StyleSheet.create({
     ...TYPOGRAPHY,

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { AlbumFormat } from '../types/album';
 
@@ -21,11 +21,13 @@ interface DiscProps {
     size: number;
 }
 
-export const Disc = ({ format, size }: DiscProps): ReactElement => (
-    <Image
-        accessibilityLabel=""
-        source={DISC_IMAGES[format][size <= MAX_SMALL_SIZE ? 'small' : 'large']}
-        cachePolicy="memory"
-        style={{ width: size, height: size }}
-    />
-);
+export const Disc = memo(function Disc({ format, size }: DiscProps): ReactElement {
+    return (
+        <Image
+            accessibilityLabel=""
+            source={DISC_IMAGES[format][size <= MAX_SMALL_SIZE ? 'small' : 'large']}
+            cachePolicy="memory"
+            style={{ width: size, height: size }}
+        />
+    );
+});

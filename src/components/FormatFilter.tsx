@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme';
@@ -14,19 +14,24 @@ interface FormatFilterProps {
     onChange: (format: AlbumFormat | undefined) => void;
 }
 
-export const FormatFilter = ({ value, onChange }: FormatFilterProps): ReactElement => (
-    <View role="radiogroup" aria-label="Format filter" style={styles.row}>
-        {FILTER_VALUES.map((format) => (
-            <Chip
-                key={format ?? 'all'}
-                role="radio"
-                label={format ? FORMAT_LABELS[format] : 'All'}
-                isSelected={format === value}
-                onPress={() => onChange(format)}
-            />
-        ))}
-    </View>
-);
+export const FormatFilter = memo(function FormatFilter({
+    value,
+    onChange,
+}: FormatFilterProps): ReactElement {
+    return (
+        <View role="radiogroup" aria-label="Format filter" style={styles.row}>
+            {FILTER_VALUES.map((format) => (
+                <Chip
+                    key={format ?? 'all'}
+                    role="radio"
+                    label={format ? FORMAT_LABELS[format] : 'All'}
+                    isSelected={format === value}
+                    onPress={() => onChange(format)}
+                />
+            ))}
+        </View>
+    );
+});
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: SPACING.sm },

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorRole, useTheme } from '../theme';
 
@@ -12,7 +12,11 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the enclosing control carries the label. */
-export const Icon = ({ name, size = 20, color = 'text' }: IconProps): ReactElement => {
+export const Icon = memo(function Icon({
+    name,
+    size = 20,
+    color = 'text',
+}: IconProps): ReactElement {
     const { colors } = useTheme();
     return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
-};
+});

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import {
     countMatchingAlbums,
@@ -28,7 +28,7 @@ export interface AlbumWindow {
     /** During a search, the matches in each list. */
     searchCounts: AlbumCounts | undefined;
     setVisibleIndex(index: number): void;
-    findLetterIndex(letter: string): Promise<number>;
+    findLetterIndex(query: AlbumListQuery, letter: string): Promise<number>;
     retry(): void;
 }
 
@@ -51,9 +51,12 @@ const getItemCount = (
  */
 export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWindow => {
     const { executor } = useRuntime().database;
-    const [position, setPosition] = useState({ query, pageSize, pageIndex: 0 });
-    const pageIndex =
-        position.query === query && position.pageSize === pageSize ? position.pageIndex : 0;
+    const [pageIndex, setPageIndex] = useState(0);
+    const [previous, setPrevious] = useState({ query, pageSize });
+    if (previous.query !== query || previous.pageSize !== pageSize) {
+        setPrevious({ query, pageSize });
+        setPageIndex(0);
+    }
     const offset = Math.max(pageIndex - 1, 0) * pageSize;
     const limit = (pageIndex + 2) * pageSize - offset;
 
@@ -81,19 +84,24 @@ export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWi
         },
     );
 
+    const setVisibleIndex = useCallback(
+        (index: number) => setPageIndex(Math.round(Math.max(index, 0) / pageSize)),
+        [pageSize],
+    );
+    const findLetterIndex = useCallback(
+        (shownQuery: AlbumListQuery, letter: string) =>
+            findLetterOffset(executor, shownQuery, letter),
+        [executor],
+    );
+
     return {
         range,
         isLoading,
         error: rangeResult.error,
         itemCount: range ? getItemCount(range, counts) : 0,
         searchCounts: range?.query.searchText && counts?.isSearch ? counts : undefined,
-        setVisibleIndex(index) {
-            const visiblePageIndex = Math.floor(Math.max(index, 0) / pageSize);
-            if (visiblePageIndex !== pageIndex) {
-                setPosition({ query, pageSize, pageIndex: visiblePageIndex });
-            }
-        },
-        findLetterIndex: (letter) => findLetterOffset(executor, query, letter),
+        setVisibleIndex,
+        findLetterIndex,
         retry: () => rangeResult.refetch(),
     };
 };

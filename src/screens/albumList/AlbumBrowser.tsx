@@ -88,10 +88,13 @@ export const AlbumBrowser = ({
         return (
             <VirtualAlbumList
                 listRef={listRef}
-                albumWindow={albumWindow}
+                {...browser.columnLayout}
                 range={range}
-                columnLayout={browser.columnLayout}
-                selection={selection}
+                itemCount={itemCount}
+                setVisibleIndex={albumWindow.setVisibleIndex}
+                findLetterIndex={albumWindow.findLetterIndex}
+                selectedIds={selection.selectedIds}
+                toggleAlbum={selection.toggleAlbum}
                 bottomInset={contentInset}
             />
         );

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type RefObject, useCallback, useEffect, useMemo } from 'react';
+import { memo, type ReactElement, type RefObject, useCallback, useEffect, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SkeletonRow } from '../../components';
@@ -15,6 +15,7 @@ import { ALPHABET_INDEX_WIDTH, AlphabetIndex } from './AlphabetIndex';
 import type { ColumnLayout } from './useColumnLayout';
 
 const MIN_INDEXED_ITEM_COUNT = 10;
+const DRAW_DISTANCE = 160;
 const POSITION_MAINTENANCE = { disabled: true };
 
 /** Null stands for an album that is not loaded. */
@@ -30,30 +31,34 @@ const buildCellItems = ({ offset, items }: AlbumRange, itemCount: number): CellI
 
 const getCellKey = (item: CellItem, index: number): string => item?.id ?? `index:${index}`;
 
-interface VirtualAlbumListProps {
+interface VirtualAlbumListProps
+    extends
+        Pick<AlbumWindow, 'itemCount' | 'setVisibleIndex' | 'findLetterIndex'>,
+        Pick<AlbumSelection, 'selectedIds' | 'toggleAlbum'>,
+        ColumnLayout {
     listRef: RefObject<AlbumListHandle | null>;
-    albumWindow: AlbumWindow;
     range: AlbumRange;
-    columnLayout: ColumnLayout;
-    selection: AlbumSelection;
     bottomInset: number;
 }
 
 /** A list with one cell per matching album. Cells outside `range` are skeletons. */
-export const VirtualAlbumList = ({
+export const VirtualAlbumList = memo(function VirtualAlbumList({
     listRef,
-    albumWindow,
     range,
-    columnLayout,
-    selection,
+    itemCount,
+    setVisibleIndex,
+    findLetterIndex,
+    selectedIds,
+    toggleAlbum,
+    isGrid,
+    listWidth,
+    columnCount,
+    gap,
     bottomInset,
-}: VirtualAlbumListProps): ReactElement => {
+}: VirtualAlbumListProps): ReactElement {
     const navigation = useNavigation();
     const isFocused = useIsFocused();
     const { showError } = useFeedback();
-    const { itemCount, setVisibleIndex, findLetterIndex } = albumWindow;
-    const { isGrid, listWidth, columnCount, gap } = columnLayout;
-    const { selectedIds, toggleAlbum } = selection;
     const { filter, searchText, sortKey, sortDirection } = range.query;
 
     const hasAlphabetIndex =
@@ -103,7 +108,7 @@ export const VirtualAlbumList = ({
         setVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0);
 
     const scrollToLetter = async (letter: string): Promise<void> => {
-        const index = Math.min(await findLetterIndex(letter), itemCount - 1);
+        const index = Math.min(await findLetterIndex(range.query, letter), itemCount - 1);
         setVisibleIndex(index);
         await listRef.current?.scrollToIndex({ index, animated: false });
     };
@@ -119,6 +124,7 @@ export const VirtualAlbumList = ({
                 keyExtractor={getCellKey}
                 renderItem={renderItem}
                 numColumns={columnCount}
+                drawDistance={DRAW_DISTANCE}
                 // iOS ignores the status bar tap when several scroll views accept it.
                 scrollsToTop={isFocused}
                 maintainVisibleContentPosition={POSITION_MAINTENANCE}
@@ -138,7 +144,7 @@ export const VirtualAlbumList = ({
             )}
         </View>
     );
-};
+});
 
 const styles = StyleSheet.create({
     container: { flex: 1 },

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ListPreferences } from '../../types/settings';
 
 const LAYOUT_METRICS = {
-    list: { minColumnCount: 1, minColumnWidth: 360, gap: 32, rowsPerPage: 24 },
-    grid: { minColumnCount: 2, minColumnWidth: 180, gap: 16, rowsPerPage: 12 },
+    list: { minColumnCount: 1, minColumnWidth: 360, gap: 32, rowsPerPage: 18 },
+    grid: { minColumnCount: 2, minColumnWidth: 180, gap: 16, rowsPerPage: 8 },
 };
 
 export interface ColumnLayout {

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, asc, type Column, desc, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
 
 import { ALBUM_LISTS, type AlbumCounts, type AlbumList } from '../../types/album';
 import type { AlbumFilter } from '../../types/albumFilter';
@@ -29,6 +29,10 @@ const SEARCH_DETAILS = sql`json_object(
     'notes', ${albums.notes},
     'trackTitles', json((SELECT json_group_array(value ->> 'title') FROM json_each(${albums.tracks}))))`;
 
+/** GLOB skips to the first character with `strcspn`, which makes it faster than `instr`. */
+const containsText = (column: Column, text: string): SQL =>
+    sql`${column} GLOB ${`*${text.replace(/[*?[]/g, '[$&]')}*`}`;
+
 const buildFilterCondition = ({
     format,
     artist,
@@ -57,17 +61,13 @@ const buildCondition = ({ filter, searchText }: AlbumCriteria): SQL | undefined 
     return and(
         inArray(listColumn, filter.list ? [filter.list] : [...ALBUM_LISTS]),
         buildFilterCondition(filter),
-        ...terms.map((term) => sql`instr(${listings.searchText}, ${term})`),
+        ...terms.map((term) => containsText(listings.searchText, term)),
     );
 };
 
 /** Builds the condition that every term starts a word of the artist or title. */
 const buildNameMatch = (searchText: string): SQL | undefined =>
-    and(
-        ...getSearchTerms(searchText).map(
-            (term) => sql`instr(${listings.nameText}, ${` ${term}`}) > 0`,
-        ),
-    );
+    and(...getSearchTerms(searchText).map((term) => containsText(listings.nameText, ` ${term}`)));
 
 const buildSortOrder = ({ sortKey, sortDirection }: AlbumSort): SQL[] => {
     const { artistKey, titleKey, releaseYear, addedAt } = listings;

@@ -173,11 +173,14 @@ describe('search', () => {
         expect(await readItems({ searchText: 'bjork blue' })).toEqual([]);
     });
 
-    it.each(['%', '_', '*', "'", '\\'])('treats %s as literal text', async (searchText) => {
-        const { readItems } = await createCatalog([HOMOGENIC]);
+    it.each(['%', '_', '*', '?', '[', "'", '\\'])(
+        'treats %s as literal text',
+        async (searchText) => {
+            const { readItems } = await createCatalog([HOMOGENIC]);
 
-        expect(await readItems({ searchText })).toEqual([]);
-    });
+            expect(await readItems({ searchText })).toEqual([]);
+        },
+    );
 
     it('lists artist and title matches before track matches', async () => {
         const { readField } = await createCatalog([
