@@ -1,10 +1,10 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { ThemeProvider, useTheme } from '../theme';
-import { RegisterOverlayContext } from './OverlayProvider';
+import { useIsTopOverlay } from './OverlayProvider';
 
 interface OverlayProps {
     role: 'dialog' | 'alertdialog';
@@ -32,8 +32,7 @@ export const Overlay = ({
     const { scheme, colors } = useTheme();
     const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
-    const registerOverlay = useContext(RegisterOverlayContext);
-    useEffect(() => (isActive ? registerOverlay?.() : undefined), [isActive, registerOverlay]);
+    const isTop = useIsTopOverlay(isActive);
 
     const handleBackPress = useEffectEvent(() => {
         onDismiss();
@@ -57,7 +56,8 @@ export const Overlay = ({
                 <View
                     role={role}
                     aria-label={label}
-                    aria-modal={isActive}
+                    aria-modal={isTop}
+                    importantForAccessibility={isTop ? 'auto' : 'no-hide-descendants'}
                     aria-hidden={!isActive}
                     onAccessibilityEscape={onDismiss}
                     style={[StyleSheet.absoluteFill, styles.layer, !isActive && styles.inactive]}

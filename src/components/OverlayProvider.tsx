@@ -1,9 +1,35 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import {
+    createContext,
+    type Dispatch,
+    type ReactElement,
+    type ReactNode,
+    type SetStateAction,
+    useContext,
+    useEffect,
+    useId,
+    useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Registers an open overlay, and returns the function that unregisters it. */
-export const RegisterOverlayContext = createContext<(() => () => void) | null>(null);
+/** The ids of the open overlays, bottom first, and their setter. */
+type OverlayStackState = [string[], Dispatch<SetStateAction<string[]>>];
+
+const OverlayStackContext = createContext<OverlayStackState>([[], () => undefined]);
+
+/** Keeps the caller on the overlay stack while `isActive`, and returns whether it is on top. */
+export const useIsTopOverlay = (isActive: boolean): boolean => {
+    const overlayId = useId();
+    const [overlayIds, setOverlayIds] = useContext(OverlayStackContext);
+    useEffect(() => {
+        if (!isActive) {
+            return undefined;
+        }
+        setOverlayIds((ids) => [...ids, overlayId]);
+        return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+    }, [isActive, overlayId, setOverlayIds]);
+    return isActive && overlayIds.at(-1) === overlayId;
+};
 
 interface OverlayProviderProps {
     children: ReactNode;
@@ -14,23 +40,22 @@ interface OverlayProviderProps {
  * from TalkBack while an overlay is open.
  */
 export const OverlayProvider = ({ children }: OverlayProviderProps): ReactElement => {
-    const [overlayCount, setOverlayCount] = useState(0);
-    const registerOverlay = useCallback(() => {
-        setOverlayCount((count) => count + 1);
-        return () => setOverlayCount((count) => count - 1);
-    }, []);
+    const stackState = useState<string[]>([]);
+    const [overlayIds] = stackState;
     return (
-        <RegisterOverlayContext value={registerOverlay}>
+        <OverlayStackContext value={stackState}>
             <PortalProvider>
                 <View
                     collapsable={false}
-                    importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
+                    importantForAccessibility={
+                        overlayIds.length > 0 ? 'no-hide-descendants' : 'auto'
+                    }
                     style={styles.content}
                 >
                     {children}
                 </View>
             </PortalProvider>
-        </RegisterOverlayContext>
+        </OverlayStackContext>
     );
 };
 
