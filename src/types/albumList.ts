@@ -13,12 +13,10 @@ export type AlbumSort = Pick<ListPreferences, 'sortKey' | 'sortDirection'>;
 export interface AlbumListQuery extends AlbumCriteria, AlbumSort {}
 
 /** The searched values that a row does not otherwise show. */
-export interface SearchDetails extends Pick<
+export type SearchDetails = Pick<
     Album,
-    'label' | 'catalogNumber' | 'barcode' | 'storageLocation' | 'notes'
-> {
-    trackTitles: string[];
-}
+    'label' | 'catalogNumber' | 'barcode' | 'storageLocation' | 'notes' | 'tracks'
+>;
 
 /** One row or tile of an album list. */
 export interface AlbumListItem extends Pick<
@@ -35,6 +33,6 @@ export interface AlbumListItem extends Pick<
     | 'currency'
 > {
     hasConflict: boolean;
-    /** Set when a search matched more than the artist and title. */
-    searchDetails: SearchDetails | null;
+    /** Read during a search only. */
+    searchDetails?: SearchDetails;
 }

@@ -36,12 +36,12 @@ export const buildDetailText = (details: SearchDetails): string =>
             ...new Set([details.barcode, details.barcode && normalizeBarcode(details.barcode)]),
             details.storageLocation,
             details.notes,
-            ...details.trackTitles,
+            ...details.tracks.map(({ title }) => title),
         ].join(' '),
     );
 
-const listMatchCandidates = ({ trackTitles, ...fields }: SearchDetails): SearchMatch[] => [
-    ...trackTitles.map((text) => ({ field: 'trackTitles' as const, text })),
+const listMatchCandidates = ({ tracks, ...fields }: SearchDetails): SearchMatch[] => [
+    ...tracks.map(({ title }) => ({ field: 'tracks' as const, text: title })),
     ...(['label', 'catalogNumber', 'storageLocation', 'barcode', 'notes'] as const).map(
         (field) => ({ field, text: fields[field] ?? '' }),
     ),
@@ -69,6 +69,9 @@ export const findSearchMatch = (
     const nameText = buildNameText(item);
     const terms = getSearchTerms(searchText);
     const unexplainedTerms = terms.filter((term) => !nameText.includes(term));
+    if (unexplainedTerms.length === 0) {
+        return null;
+    }
     let bestMatch: SearchMatch | null = null;
     let bestScore = 0;
     for (const candidate of listMatchCandidates(item.searchDetails)) {

@@ -9,13 +9,13 @@ const ITEM = {
         barcode: null,
         storageLocation: 'Shelf B2',
         notes: '',
-        trackTitles: ['Evergreen', 'Green Haze', 'Blue in Green'],
+        tracks: ['Evergreen', 'Green Haze', 'Blue in Green'].map((title) => ({ title })),
     },
 };
 
 it.each([
-    ['green', { field: 'trackTitles', text: 'Green Haze' }],
-    ['blue green', { field: 'trackTitles', text: 'Blue in Green' }],
+    ['green', { field: 'tracks', text: 'Green Haze' }],
+    ['blue green', { field: 'tracks', text: 'Blue in Green' }],
     ['blue columbia', { field: 'label', text: 'Columbia' }],
     ['ck64935', { field: 'catalogNumber', text: 'CK 64935' }],
     ['b2', { field: 'storageLocation', text: 'Shelf B2' }],

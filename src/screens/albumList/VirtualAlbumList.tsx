@@ -89,7 +89,7 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
                         <Cell
                             item={item}
                             width={cellWidth}
-                            searchText={item.searchDetails ? searchText : ''}
+                            searchText={searchText}
                             marksWishes={!filter.list}
                             isSelected={selectedIds.size > 0 ? selectedIds.has(item.id) : undefined}
                             onOpen={openAlbum}

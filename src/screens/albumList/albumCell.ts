@@ -24,7 +24,7 @@ export interface Annotation {
 }
 
 const MATCH_ICONS: Record<SearchMatch['field'], IconName> = {
-    trackTitles: 'musical-note',
+    tracks: 'musical-note',
     label: 'disc-outline',
     catalogNumber: 'disc-outline',
     barcode: 'barcode-outline',

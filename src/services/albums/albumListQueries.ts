@@ -7,7 +7,6 @@ import type {
     AlbumListItem,
     AlbumListQuery,
     AlbumSort,
-    SearchDetails,
 } from '../../types/albumList';
 import { getSearchTerms } from '../../utils/albumSearch';
 import { getNameKey, normalizeText } from '../../utils/text';
@@ -21,17 +20,16 @@ const HAS_CONFLICT_COPY = sql`EXISTS (
     SELECT 1 FROM ${albums} AS copies
     WHERE copies.original_album_id = ${listings.id} AND NOT copies.deleted)`;
 
-const SEARCH_DETAILS = sql`json_object(
-    'label', ${albums.label},
-    'catalogNumber', ${albums.catalogNumber},
-    'barcode', ${albums.barcode},
-    'storageLocation', ${albums.storageLocation},
-    'notes', ${albums.notes},
-    'trackTitles', json((SELECT json_group_array(value ->> 'title') FROM json_each(${albums.tracks}))))`;
+const SEARCH_DETAIL_COLUMNS = {
+    label: albums.label,
+    catalogNumber: albums.catalogNumber,
+    barcode: albums.barcode,
+    storageLocation: albums.storageLocation,
+    notes: albums.notes,
+    tracks: albums.tracks,
+};
 
-/** GLOB skips to the first character with `strcspn`, which makes it faster than `instr`. */
-const containsText = (column: Column, text: string): SQL =>
-    sql`${column} GLOB ${`*${text.replace(/[*?[]/g, '[$&]')}*`}`;
+const containsText = (column: Column, text: string): SQL => sql`instr(${column}, ${text}) > 0`;
 
 const buildFilterCondition = ({
     format,
@@ -97,7 +95,6 @@ export const readAlbumListItems = (
 ): Promise<AlbumListItem[]> => {
     const nameMatch = buildNameMatch(query.searchText);
     const order = [...(nameMatch ? [desc(nameMatch)] : []), ...buildSortOrder(query)];
-    const searchDetails = nameMatch ? sql`iif(${nameMatch}, NULL, ${SEARCH_DETAILS})` : sql`NULL`;
     // The range is selected before the join, so that skipped rows cost an index entry only.
     const rowIds = executor
         .select({ rowId: ROW_ID })
@@ -120,7 +117,7 @@ export const readAlbumListItems = (
             maxPrice: albums.maxPrice,
             currency: albums.currency,
             hasConflict: HAS_CONFLICT_COPY.mapWith(Boolean),
-            searchDetails: searchDetails.mapWith((json): SearchDetails | null => JSON.parse(json)),
+            ...(nameMatch && { searchDetails: SEARCH_DETAIL_COLUMNS }),
         })
         .from(listings)
         .innerJoin(albums, eq(albums.id, listings.id))

@@ -7,8 +7,7 @@ import type { albumListings } from '../database/schema/albumListings';
 
 const buildSearchColumns = (album: Album): { nameText: string; searchText: string } => {
     const nameText = buildNameText(album);
-    const trackTitles = album.tracks.map((track) => track.title);
-    return { nameText, searchText: `${nameText} ${buildDetailText({ ...album, trackTitles })}` };
+    return { nameText, searchText: `${nameText} ${buildDetailText(album)}` };
 };
 
 export const buildAlbumListing = (album: Album): typeof albumListings.$inferSelect => ({

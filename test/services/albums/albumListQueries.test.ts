@@ -195,7 +195,7 @@ describe('search', () => {
         const { readField } = await createCatalog([HOMOGENIC]);
 
         expect(await readField('searchDetails', { searchText: 'joga' })).toMatchObject([
-            { trackTitles: ['Jóga'] },
+            { tracks: [{ title: 'Jóga' }] },
         ]);
     });
 
