@@ -25,9 +25,11 @@ export const upsertRows = async <Table extends SQLiteTable>(
         .map(([, { name }]) => `"${name}" = excluded."${name}"`)
         .join(', ');
 
-    // SQLite requires a WHERE clause between INSERT ... SELECT and ON CONFLICT.
+    // Without MATERIALIZED, SQLite renders `value` again for each column.
+    // It requires a WHERE clause between INSERT ... SELECT and ON CONFLICT.
     await executor.run(sql`
+        WITH input AS MATERIALIZED (SELECT value FROM json_each(${JSON.stringify(rowValues)}))
         INSERT INTO ${table} (${sql.raw(columnNames)})
-        SELECT ${sql.raw(extractions)} FROM json_each(${JSON.stringify(rowValues)}) WHERE true
+        SELECT ${sql.raw(extractions)} FROM input WHERE true
         ON CONFLICT DO UPDATE SET ${sql.raw(assignments)}`);
 };
