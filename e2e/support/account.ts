@@ -1,13 +1,11 @@
 import { expect, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
-import { createServerAccount } from '../../test/support/serverAccounts';
+import type { AlbumDraft } from '../../src/types/album';
+import type { Credentials } from '../../src/types/session';
+import { createServerAccount, requestJson, type TestAccount } from '../../test/support/serverAccounts';
 import { API_URL } from './addresses';
 import { getButton, getField, getText } from './app';
-
-interface Credentials {
-    email: string;
-    password: string;
-}
 
 /** Signs up through the API, by default with an unused email. */
 export const createAccount = (email?: string) => createServerAccount(API_URL, email);
@@ -29,3 +27,18 @@ export const signIn = async (page: Page, credentials: Credentials) => {
     await submitSignIn(page, credentials);
     await waitForBackup(page);
 };
+
+/** Writes a version of the album `id` as another device would that had seen no earlier version. */
+export const pushUnrelatedVersion = ({ token }: TestAccount, id: string, draft: AlbumDraft) => {
+    const album = {
+        ...draft,
+        id,
+        updatedAt: new Date().toISOString(),
+        revisionIds: [randomUUID()],
+        tracks: draft.tracks.map((track) => ({ id: randomUUID(), ...track })),
+    };
+    return requestJson(`${API_URL}/sync/push`, { token, body: { albums: [album] } });
+};
+
+export const confirmDialog = (page: Page, name: string) =>
+    page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
