@@ -14,7 +14,9 @@ import { getButton, getField, getText, openApp } from '../support/app';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
 import { saveScreenshot, test } from '../support/screenshots';
 
-const LONG_TITLE = 'When the Pawn Hits the Conflicts He Thinks Like a King '.repeat(4).slice(0, 200);
+const LONG_TITLE = 'When the Pawn Hits the Conflicts He Thinks Like a King '
+    .repeat(4)
+    .slice(0, 200);
 
 const captureScreen = async (page: Page, buttonName: string | RegExp, name: string) => {
     await getButton(page, buttonName).click();
@@ -100,7 +102,10 @@ test('review', async ({ page }) => {
     const okComputer = await fetchSampleAlbum({ barcode: '724385522925' });
     const japaneseAlbum = buildDraft({ artist: '安東ウメ子', title: 'ウポポ サンケ' });
     const versions = [
-        ['edited', { ...kindOfBlue, rating: 4, notes: 'Light crackle on side B', mediaGrade: 'VG' }],
+        [
+            'edited',
+            { ...kindOfBlue, rating: 4, notes: 'Light crackle on side B', mediaGrade: 'VG' },
+        ],
         [
             'edited',
             {

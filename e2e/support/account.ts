@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { AlbumDraft } from '../../src/types/album';
 import type { Credentials } from '../../src/types/session';
-import { createServerAccount, requestJson, type TestAccount } from '../../test/support/serverAccounts';
+import {
+    createServerAccount,
+    requestJson,
+    type TestAccount,
+} from '../../test/support/serverAccounts';
 import { API_URL } from './addresses';
 import { getButton, getField, getText } from './app';
 

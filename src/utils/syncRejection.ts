@@ -17,7 +17,8 @@ const getPathLabel = (path: string): string => {
 /** Explains why the server rejected an album, naming its fields as the form does. */
 export const describeRejection = (rejection: Rejection | undefined): string => {
     const fieldMessages = Object.entries(rejection?.fields ?? {}).map(
-        ([path, messages]) => `${getPathLabel(path)}: ${messages.join(' ')}`,
+        ([path, messages]) =>
+            `${getPathLabel(path)}: ${messages.join(' ').replace(/^(Input|String|List) should/, 'should')}`,
     );
     return fieldMessages.join('\n') || rejection?.message || "This album couldn't be saved.";
 };

@@ -31,7 +31,7 @@ export const requestJson = async <Data>(
     return JSON.parse(text || 'null');
 };
 
-export const createUniqueEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
+export const createUniqueEmail = () => `vinyl.${randomUUID().slice(0, 8)}@example.com`;
 
 /** Signs up through the API of the server at `apiUrl`. */
 export const createServerAccount = async (

@@ -22,7 +22,7 @@ export const DesktopSyncScreen = (): ReactElement => {
             <ScreenBody>
                 <SyncHero
                     title="One catalog for both"
-                    message="Sign in to the desktop program with this account. Albums then sync both ways, with nothing to set up here."
+                    message="Sign in to the desktop program with this account, and albums sync both ways."
                 />
                 <SectionLabel title="Sign in with" />
                 <RowGroup>

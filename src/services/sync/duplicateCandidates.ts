@@ -24,7 +24,13 @@ const HAS_SAME_NAME = and(
     eq(albumListings.titleKey, phoneListings.titleKey),
     eq(albumListings.format, phoneListings.format),
 );
-const ARE_BOTH_LIVE = and(eq(albums.deleted, false), eq(accountAlbums.deleted, false));
+// Used with CROSS JOIN, which fixes the join order in SQLite and so avoids a scan of `albums`.
+const IS_LIVE_PAIR = and(
+    eq(albums.id, phoneAlbumId),
+    eq(accountAlbums.id, accountAlbumId),
+    eq(albums.deleted, false),
+    eq(accountAlbums.deleted, false),
+);
 
 /** Records the albums that the account does not have, before its own albums are pulled. */
 export const recordDuplicateCandidates = async (transaction: SqlExecutor): Promise<void> => {
@@ -66,9 +72,9 @@ export const listDuplicates = (executor: SqlExecutor): Promise<AlbumSummary[]> =
     executor
         .select(ALBUM_SUMMARY_COLUMNS)
         .from(duplicateCandidates)
-        .innerJoin(albums, eq(albums.id, phoneAlbumId))
-        .innerJoin(accountAlbums, eq(accountAlbums.id, accountAlbumId))
-        .where(ARE_BOTH_LIVE)
+        .crossJoin(albums)
+        .crossJoin(accountAlbums)
+        .where(IS_LIVE_PAIR)
         .orderBy(albums.artist, albums.title);
 
 export const readDuplicatePair = async (
@@ -78,9 +84,9 @@ export const readDuplicatePair = async (
     const [pair] = await executor
         .select({ phoneAlbum: albums, accountAlbum: accountAlbums })
         .from(duplicateCandidates)
-        .innerJoin(albums, eq(albums.id, phoneAlbumId))
-        .innerJoin(accountAlbums, eq(accountAlbums.id, accountAlbumId))
-        .where(and(eq(phoneAlbumId, albumId), ARE_BOTH_LIVE));
+        .crossJoin(albums)
+        .crossJoin(accountAlbums)
+        .where(and(eq(phoneAlbumId, albumId), IS_LIVE_PAIR));
     return pair ?? null;
 };
 

@@ -1,29 +1,22 @@
-import { ApiError } from '../../utils/errors';
 import { writeAlbums } from '../albums/albumRows';
 import type { SqlExecutor } from '../database/database';
 import type { BatchLimit } from './batchLimit';
 import { markCoversUnsynced } from './coverSync';
 import { storedCursor } from './syncCursor';
-import { verifyEpoch, type SyncRun } from './syncRun';
+import { runConcurrently, verifyEpoch, type SyncRun } from './syncRun';
 import { readStoredRevisions, updateConflictStates } from './syncStates';
 import { toSyncedAlbum, type PulledAlbum, type PullResponse } from './wireAlbums';
 
-const fetchPage = async (
+const fetchPage = (
     run: SyncRun,
     since: string | null,
     limit: BatchLimit,
 ): Promise<PullResponse> => {
     const query = { since: since ?? undefined, limit: limit.getSize() };
-    try {
-        return await run.sendRequest((client, init) =>
-            client.GET('/sync/pull', { ...init, params: { query } }),
-        );
-    } catch (error) {
-        if (error instanceof ApiError && error.kind === 'timeout') {
-            limit.halveSize(query.limit);
-        }
-        throw error;
-    }
+    return limit.halveOnTimeout(
+        query.limit,
+        run.sendRequest((client, init) => client.GET('/sync/pull', { ...init, params: { query } })),
+    );
 };
 
 /** Omits the versions that the phone already has, and the albums that have unsent changes. */
@@ -72,10 +65,9 @@ export const pullAlbums = async (run: SyncRun, limit: BatchLimit): Promise<void>
     while (page.hasMore) {
         run.reportProgress({ phase: 'pull', completedCount, totalCount });
         completedCount += page.albums.length;
-        const saving = savePage(run, page);
-        // A failed download must not end the sync while this page's transaction is open.
-        [page] = await Promise.all([fetchPage(run, page.lastPulledAt, limit), saving]).finally(
-            () => saving,
+        [page] = await runConcurrently(
+            fetchPage(run, page.lastPulledAt, limit),
+            savePage(run, page),
         );
     }
     await savePage(run, page);

@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 
 import type { Album } from '../../types/album';
 import type { SyncCursor } from '../../types/sync';
-import { ApiError } from '../../utils/errors';
 import { describeRejection } from '../../utils/syncRejection';
 import { isAnyOf } from '../database/bulkStatements';
 import type { SqlExecutor } from '../database/database';
@@ -11,11 +10,16 @@ import type { BatchLimit } from './batchLimit';
 import { markCoversUnsynced } from './coverSync';
 import { countSendableAlbums, readPushBatch, type PushBatch } from './pushBatch';
 import { storedCursor } from './syncCursor';
-import { verifyEpoch, type SyncRun } from './syncRun';
+import { runConcurrently, verifyEpoch, type SyncRun } from './syncRun';
 import { CURRENT_REVISION_ID, readStoredRevisions, updateConflictStates } from './syncStates';
 import type { PushResponse } from './wireAlbums';
 
 const EMPTY_ACCOUNT_CURSOR = new Date(0).toISOString();
+
+interface SentBatch {
+    albums: Album[];
+    response: PushResponse;
+}
 
 /** Records `results` on the rows whose revision is still the one in `sentAlbums`. */
 const saveResults = async (
@@ -57,10 +61,10 @@ const getCursorAfterPush = (
         ? writtenRange.lastPulledAt
         : lastPulledAt;
 
-const saveResponse = (run: SyncRun, batch: PushBatch, response: PushResponse): Promise<void> =>
+const saveResponse = (run: SyncRun, { albums: sentAlbums, response }: SentBatch): Promise<void> =>
     run.commitChanges(async (transaction, cursor) => {
         verifyEpoch(cursor, response.syncEpoch);
-        await saveResults(transaction, cursor.ownerId, batch.albums, response.results);
+        await saveResults(transaction, cursor.ownerId, sentAlbums, response.results);
         await markCoversUnsynced(transaction, response.missingCoverKeys);
         await storedCursor.write(transaction, {
             ...cursor,
@@ -69,43 +73,48 @@ const saveResponse = (run: SyncRun, batch: PushBatch, response: PushResponse): P
         });
     });
 
-const sendBatch = async (
-    run: SyncRun,
-    batch: PushBatch,
-    limit: BatchLimit,
-): Promise<PushResponse> => {
-    try {
-        return await run.sendRequest((client, init) =>
-            client.POST('/sync/push', {
-                ...init,
-                body: { albums: batch.albums },
-                bodySerializer: () => batch.body,
-            }),
-        );
-    } catch (error) {
-        if (error instanceof ApiError && error.kind === 'timeout') {
-            limit.halveSize(batch.albums.length);
-        }
-        throw error;
-    }
+const sendBatch = async (run: SyncRun, batch: PushBatch, limit: BatchLimit): Promise<SentBatch> => {
+    const request = run.sendRequest((client, init) =>
+        client.POST('/sync/push', {
+            ...init,
+            body: { albums: batch.albums },
+            bodySerializer: () => batch.body,
+        }),
+    );
+    return {
+        albums: batch.albums,
+        response: await limit.halveOnTimeout(batch.albums.length, request),
+    };
 };
 
-/** Sends each pending row once. A row that is edited meanwhile stays pending for the next sync. */
+/**
+ * Sends each pending row once. A row that is edited meanwhile stays pending for the next sync.
+ * While the server processes a batch, the previous response is saved and the next batch is read.
+ */
 export const pushAlbums = async (run: SyncRun, limit: BatchLimit): Promise<void> => {
     const totalCount = await countSendableAlbums(run.executor);
     let completedCount = 0;
-    let batch = await readPushBatch(run.executor, 0, limit.getSize());
-    try {
-        while (batch) {
-            run.reportProgress({ phase: 'push', completedCount, totalCount });
-            const [response, nextBatch] = await Promise.all([
-                sendBatch(run, batch, limit),
-                readPushBatch(run.executor, batch.lastRowId, limit.getSize()),
-            ]);
-            await saveResponse(run, batch, response);
-            completedCount += batch.albums.length;
-            batch = nextBatch;
+
+    const completeBatch = async (sentBatch: SentBatch | null): Promise<void> => {
+        if (sentBatch) {
+            await saveResponse(run, sentBatch);
+            completedCount += sentBatch.albums.length;
         }
+    };
+
+    try {
+        let sentBatch: SentBatch | null = null;
+        let batch = await readPushBatch(run.executor, 0, limit.getSize());
+        while (batch) {
+            const { lastRowId } = batch;
+            const request = sendBatch(run, batch, limit);
+            const nextBatch: Promise<PushBatch | null> = completeBatch(sentBatch).then(() => {
+                run.reportProgress({ phase: 'push', completedCount, totalCount });
+                return readPushBatch(run.executor, lastRowId, limit.getSize());
+            });
+            [sentBatch, batch] = await runConcurrently(request, nextBatch);
+        }
+        await completeBatch(sentBatch);
     } finally {
         if (completedCount > 0) {
             run.albums.emitChange({ origin: 'sync', albums: [] });

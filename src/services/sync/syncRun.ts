@@ -57,6 +57,12 @@ export const verifyEpoch = (cursor: SyncCursor, syncEpoch: string | undefined): 
     }
 };
 
+/** Like `Promise.all`, but a failed `request` does not end the sync before `databaseWork` ends. */
+export const runConcurrently = <Data, Result>(
+    request: Promise<Data>,
+    databaseWork: Promise<Result>,
+): Promise<[Data, Result]> => Promise.all([request, databaseWork]).finally(() => databaseWork);
+
 export const startSyncRun = async (
     { api, database, albums, covers }: SyncDependencies,
     { token, signal, onProgress }: SyncRequest,

@@ -1,4 +1,4 @@
-import { and, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { RejectedAlbum, SyncSummary } from '../../types/sync';
 import type { SqlExecutor } from '../database/database';
@@ -21,8 +21,9 @@ export const listRejectedAlbums = (executor: SqlExecutor): Promise<RejectedAlbum
 
 export const readSyncSummary = async (executor: SqlExecutor): Promise<SyncSummary> => {
     const rejectedCovers = await executor
-        .select()
+        .selectDistinct({ key: syncedCovers.key, error: syncedCovers.error })
         .from(syncedCovers)
+        .innerJoin(albums, eq(albums.customCoverKey, syncedCovers.key))
         .where(isNotNull(syncedCovers.error));
     return {
         lastSyncedTime: (await storedCursor.read(executor))?.lastSyncedTime ?? null,

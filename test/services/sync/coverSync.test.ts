@@ -2,6 +2,8 @@ import { dropRequest } from '../../support/sync/interceptors';
 import { attachPhoto } from '../../support/sync/photos';
 import { setUpSyncServer } from '../../support/sync/syncServer';
 
+const INVALID_PHOTO_BYTES = new TextEncoder().encode('Not an image');
+
 const server = setUpSyncServer();
 
 const createPairWithPhoto = async () => {
@@ -48,7 +50,7 @@ it('syncs an album whose photo exists nowhere', async () => {
 
 it('reports a photo that the server refuses', async () => {
     const { phone, albumId } = await server.createSyncedPair();
-    await attachPhoto(phone, albumId, new TextEncoder().encode('Not an image'));
+    await attachPhoto(phone, albumId, INVALID_PHOTO_BYTES);
 
     await phone.runSync();
 
@@ -56,6 +58,16 @@ it('reports a photo that the server refuses', async () => {
         pendingCount: 0,
         coverErrors: [expect.stringContaining('JPEG')],
     });
+});
+
+it('stops reporting a refused photo once it is removed', async () => {
+    const { phone, albumId } = await server.createSyncedPair();
+    await attachPhoto(phone, albumId, INVALID_PHOTO_BYTES);
+    await phone.runSync();
+
+    await phone.editAlbum(albumId, { customCoverKey: null });
+
+    expect(await phone.readSummary()).toMatchObject({ coverErrors: [] });
 });
 
 describe('after an interrupted upload', () => {

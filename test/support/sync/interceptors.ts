@@ -20,7 +20,7 @@ export const runBeforeResponse =
     (action: () => Promise<unknown>): Interceptor =>
     async (forwardRequest) => {
         const response = await forwardRequest();
-        const body = await response.arrayBuffer();
+        const body = response.body && (await response.arrayBuffer());
         await action();
         return new Response(body, response);
     };

@@ -71,7 +71,13 @@ const createActions = (server: SyncServer, devices: Device[], history: History) 
             openedAlbums.set(device, await selectRow(device, selector));
         },
         async saveForm(device) {
-            await saveEdit(device, openedAlbums.get(device));
+            const openedAlbum = openedAlbums.get(device);
+            const storedAlbum = openedAlbum && (await device.getAlbum(openedAlbum.id));
+            // New notes replace the unsent notes that the same user wrote on the same device.
+            if (storedAlbum?.syncState === 'pending') {
+                recordReplacement(storedAlbum);
+            }
+            await saveEdit(device, openedAlbum);
             openedAlbums.delete(device);
         },
         async deleteAlbum(device, selector) {

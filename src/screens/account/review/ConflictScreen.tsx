@@ -31,10 +31,11 @@ const ConflictComparison = ({ conflict }: { conflict: Conflict }): ReactElement 
 
     const resolution = useMutation({
         async mutationFn(keptVersion: Album) {
-            if (keptVersion === copy && album.deleted && !(await ensureAlbumSlot())) {
+            const keepsCopy = keptVersion.id !== album.id;
+            if (keepsCopy && album.deleted && !(await ensureAlbumSlot())) {
                 return;
             }
-            await (keptVersion === copy ? restoreCopy(album, copy) : discardCopy(copy));
+            await (keepsCopy ? restoreCopy(album, keptVersion) : discardCopy(copy));
             showToast({ message: 'Version kept' });
             if (copies.length === 1) {
                 navigation.goBack();

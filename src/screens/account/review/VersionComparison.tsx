@@ -35,7 +35,7 @@ export const VersionComparison = ({
                 {title}
             </AppText>
             <AppText numberOfLines={1}>{artist}</AppText>
-            <AppText variant="secondary" color="textMuted" style={styles.message}>
+            <AppText variant="secondary" style={styles.message}>
                 {message}
             </AppText>
             <View role="radiogroup" aria-label="Version to keep" style={styles.versions}>
