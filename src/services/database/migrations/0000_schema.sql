@@ -23,6 +23,8 @@ CREATE INDEX `album_listings_artist` ON `album_listings` (`list`,`artist_key`,`r
 CREATE INDEX `album_listings_title` ON `album_listings` (`list`,`title_key`,`artist_key`,`format`);--> statement-breakpoint
 CREATE INDEX `album_listings_year` ON `album_listings` (`list`,`release_year`,`artist_key`);--> statement-breakpoint
 CREATE INDEX `album_listings_added_at` ON `album_listings` (`list`,`added_at`);--> statement-breakpoint
+CREATE INDEX `album_listings_genre` ON `album_listings` (`list`,`genre_key`,`genre`);--> statement-breakpoint
+CREATE INDEX `album_listings_label` ON `album_listings` (`list`,`label_key`,`label`);--> statement-breakpoint
 CREATE INDEX `album_listings_barcode` ON `album_listings` (`barcode`);--> statement-breakpoint
 CREATE TABLE `albums` (
 	`id` text PRIMARY KEY NOT NULL,

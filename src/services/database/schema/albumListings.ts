@@ -42,6 +42,8 @@ export const albumListings = sqliteTable(
         index('album_listings_title').on(table.list, table.titleKey, table.artistKey, table.format),
         index('album_listings_year').on(table.list, table.releaseYear, table.artistKey),
         index('album_listings_added_at').on(table.list, table.addedAt),
+        index('album_listings_genre').on(table.list, table.genreKey, table.genre),
+        index('album_listings_label').on(table.list, table.labelKey, table.label),
         index('album_listings_barcode').on(table.barcode),
     ],
 );
