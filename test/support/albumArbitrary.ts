@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ALBUM_FORMATS, ALBUM_LISTS, GRADES } from '../../src/types/album';
 import { normalizeBarcode } from '../../src/utils/barcode';

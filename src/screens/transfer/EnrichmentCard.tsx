@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { IconButton, ProgressBar } from '../../components';
+import { AppText, IconButton, ProgressBar } from '../../components';
 import { useEnrichment } from '../../hooks/transfer/useEnrichment';
 import { formatProgress, getProgressFraction } from '../../utils/transferProgress';
 import { ENRICHMENT_STATUS_VIEWS } from './enrichmentStatusViews';
@@ -31,7 +31,7 @@ export const EnrichmentCard = (): ReactElement | null => {
         <TransferCard
             icon={icon}
             title={title}
-            subtitle={`${formatProgress(enrichment)} checked. ${hint}`}
+            subtitle={`${formatProgress(enrichment)} checked`}
             trailing={
                 <IconButton
                     icon={isPaused ? 'play' : 'pause'}
@@ -41,6 +41,9 @@ export const EnrichmentCard = (): ReactElement | null => {
             }
         >
             <ProgressBar label="Covers and tracks" progress={getProgressFraction(enrichment)} />
+            <AppText variant="secondary" color="textMuted">
+                {hint}
+            </AppText>
         </TransferCard>
     );
 };

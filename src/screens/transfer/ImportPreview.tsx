@@ -75,7 +75,6 @@ export const ImportPreview = ({
             <ScreenBody bottomInset={SPACING.lg}>
                 <RowGroup>
                     <ListRow
-                        icon={content.kind === 'csv' ? 'document-text-outline' : 'archive-outline'}
                         title={content.fileName}
                         subtitle={description}
                         trailing={

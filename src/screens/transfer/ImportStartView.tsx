@@ -16,8 +16,8 @@ import { EnrichmentCard } from './EnrichmentCard';
 import { TransferHero } from './TransferHero';
 
 const SOURCES: { icon: IconName; title: string; subtitle: string }[] = [
-    { icon: 'disc-outline', title: 'Discogs', subtitle: 'Export your collection or wantlist' },
-    { icon: 'albums-outline', title: 'CLZ Music', subtitle: 'Export to CSV, with any columns' },
+    { icon: 'disc-outline', title: 'Discogs', subtitle: 'Collection or wantlist export' },
+    { icon: 'albums-outline', title: 'CLZ Music', subtitle: 'CSV export, any columns' },
     { icon: 'grid-outline', title: 'Your own spreadsheet', subtitle: 'Save it as “CSV UTF-8”' },
     { icon: 'archive-outline', title: 'Gatefold', subtitle: 'A CSV export or a full backup' },
 ];
@@ -55,7 +55,7 @@ export const ImportStartView = ({ onChooseFile }: { onChooseFile: () => void }):
                 ) : (
                     <TransferHero
                         title="Bring your collection"
-                        message="Choose a file and check the preview. Gatefold then looks up covers and tracks."
+                        message="Start from the list you already have. Gatefold finds covers and tracks."
                     />
                 )}
                 <EnrichmentCard />

@@ -83,12 +83,20 @@ const TARGETS_BY_KEY = new Map(
 export const findHeaderTarget = (header: string): ColumnTarget | undefined =>
     TARGETS_BY_KEY.get(getHeaderKey(header));
 
-/** Counts the fields that `row` names. A header names at least two, one being artist or title. */
+/**
+ * Counts the fields that `row` names, or returns 0 if it is no header. One alias alone, such as
+ * "Album" or "Band", can be a value; "Artist" and "Title" suffice in the first row.
+ */
 export const countHeaderFields = (row: CsvRow): number => {
-    const targets = new Set(row.cells.filter(Boolean).map(findHeaderTarget));
+    const cells = row.cells.filter(Boolean);
+    const targets = new Set(cells.map(findHeaderTarget));
     targets.delete(undefined);
     targets.delete('ignored');
-    return targets.size >= 2 && (targets.has('artist') || targets.has('title')) ? targets.size : 0;
+    const isHeader =
+        targets.size > 1
+            ? targets.has('artist') || targets.has('title')
+            : row.rowNumber === 1 && cells.some((cell) => /^(?:artist|title)$/i.test(cell));
+    return isHeader ? targets.size : 0;
 };
 
 /** Returns the leading row that names the most fields, or null if `rows` has no header. */

@@ -19,7 +19,7 @@ const MEDIUM_WORDS: [Medium, RegExp][] = [
     [
         'unsupported',
         createWordPattern(`[ck]ass [ck]ass?ett?[ea] tape mc k7 reel cartridge shellac laserdisc
-            dvd dvda blu bluray vhs minidisc file mp3 flac ced vhd`),
+            dvd dvda bluray vhs minidisc file mp3 flac ced vhd`),
     ],
 ];
 /** A diameter or a speed implies vinyl only when no word names another medium. */
@@ -44,16 +44,22 @@ const UNOWNED_STATUS = /^(?:sold|notincollection)$/;
 const getWords = (text: string): string[] =>
     normalizeText(text.replaceAll('.', ''))
         .replace(/compact dis[ck]/, 'compactdisc')
+        .replace('blu ray', 'bluray')
         .split(' ');
 
-const findMedium = (text: string): Medium | undefined =>
+const findNamedMedium = (text: string): Medium | undefined =>
     getWords(text)
         .map((word) => MEDIUM_WORDS.find(([, pattern]) => pattern.test(word))?.[0])
-        .find(Boolean) ?? (VINYL_SIZE.test(text) ? 'vinyl' : undefined);
+        .find(Boolean);
+
+const findMedia = (text: string): Medium[] => {
+    const namedMedia = text.split(/[/&;|]/).flatMap((part) => findNamedMedium(part) ?? []);
+    return namedMedia.length === 0 && VINYL_SIZE.test(text) ? ['vinyl'] : namedMedia;
+};
 
 /** Returns the first CD or vinyl medium of a set such as "DVD + CD". Unknown text is unsupported. */
 export const parseMedium = (text: string): Medium => {
-    const media = text.split(/[+/&;|]/).map(findMedium);
+    const media = text.split('+').flatMap(findMedia);
     const format = media.find((medium) => medium === 'cd' || medium === 'vinyl');
     if (format) {
         return format;

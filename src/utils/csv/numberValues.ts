@@ -7,15 +7,16 @@ const EXPONENT_NOTATION = /^(\d)(?:[.,](\d+))?e\+?(\d{1,2})$/i;
 const NUMERIC_RATING = /^([\d.,e+]+) ?(?:(?:\/|of|out of) ?(5|10|100))?(?: ?stars?| ?[★*])?$/i;
 const STAR_RATING = /^[★⭐*☆\ufe0f ]+$/;
 
+/** Returns "12.5" for "1.250E+01", and any other text unchanged. */
+export const expandExponent = (text: string): string =>
+    EXPONENT_NOTATION.test(text) ? String(Number(text.replace(',', '.'))) : text;
+
 /** Returns the digits of an integer as spreadsheets write it: "1,997", "1997.0", "1.997E+03". */
 export const parseDigits = (text: string): string | null => {
     if (GROUPED_INTEGER.test(text)) {
         return text.replace(/\D/g, '');
     }
-    const expandedText = EXPONENT_NOTATION.test(text)
-        ? String(Number(text.replace(',', '.')))
-        : text;
-    return PLAIN_INTEGER.exec(expandedText)?.[1] ?? null;
+    return PLAIN_INTEGER.exec(expandExponent(text))?.[1] ?? null;
 };
 
 /** Restores the leading zeros that a spreadsheet drops. A rounded "4.98801E+12" is no barcode. */

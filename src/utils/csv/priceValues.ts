@@ -1,4 +1,5 @@
 import { type DecimalSeparator, parsePrice } from '../price';
+import { expandExponent } from './numberValues';
 
 export interface ParsedPrice {
     amount: string;
@@ -76,7 +77,8 @@ export const parsePriceValue = (
     decimalSeparator: DecimalSeparator | null,
     defaultCurrency: string,
 ): ParsedPrice | null => {
-    const [, prefix = '', amountText = '', suffix = ''] = AMOUNT_WITH_SIGN.exec(text) ?? [];
+    const [, prefix = '', amountText = '', suffix = ''] =
+        AMOUNT_WITH_SIGN.exec(expandExponent(text)) ?? [];
     // In "$12 CAD" the suffix is the more specific sign.
     const sign = prefix === '$' && suffix ? suffix : `${prefix}${suffix}`;
     const currency = sign ? parseCurrency(sign, defaultCurrency) : null;

@@ -35,7 +35,9 @@ const detectDelimiter = (text: string): string => {
     const config = { preview: HEADER_SEARCH_ROW_COUNT, skipEmptyLines: true };
     const fieldCounts = DELIMITERS.map((delimiter) => {
         const { data } = Papa.parse<string[]>(sample, { ...config, delimiter });
-        return Math.max(...data.map((cells, rowNumber) => countHeaderFields({ cells, rowNumber })));
+        return Math.max(
+            ...data.map((cells, index) => countHeaderFields({ cells, rowNumber: index + 1 })),
+        );
     });
     return (
         DELIMITERS[fieldCounts.indexOf(Math.max(1, ...fieldCounts))] ??

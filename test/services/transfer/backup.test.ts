@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 
 import { purgeDeletedAlbums } from '../../../src/services/albums/deletedAlbums';

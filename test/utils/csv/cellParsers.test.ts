@@ -24,6 +24,7 @@ describe('values that fit their field', () => {
         ['Condition', 'M-', { mediaGrade: 'NM' }],
         ['Condition', 'NM / vg +', { mediaGrade: 'NM', sleeveGrade: 'VG+' }],
         ['Price', '5', { purchasePrice: '5.00', currency: 'USD' }],
+        ['Price', '1.250E+01', { purchasePrice: '12.50' }],
         ['Price', '£1,250.5', { purchasePrice: '1250.50', currency: 'GBP' }],
         ['Price', '1 250,50 €', { purchasePrice: '1250.50', currency: 'EUR' }],
         ['Price', '¥2,800', { purchasePrice: '2800.00', currency: 'JPY' }],
@@ -49,9 +50,12 @@ describe('values that fit their field', () => {
         expect(parseColumn(header, value).albums).toMatchObject([{ ...expectedFields, notes: '' }]);
     });
 
-    it.each(['Compact Disc', 'DVD + 2CD', 'SACD, Hybrid'])('reads "%s" as a CD', (value) => {
-        expect(parseColumn('Format', value, { format: 'vinyl' }).albums[0].format).toBe('cd');
-    });
+    it.each(['Compact Disc', 'Blu-spec CD', 'DVD + 2CD', 'SACD, Hybrid'])(
+        'reads "%s" as a CD',
+        (value) => {
+            expect(parseColumn('Format', value, { format: 'vinyl' }).albums[0].format).toBe('cd');
+        },
+    );
 
     it("reads a dollar sign as the user's own dollar", () => {
         expect(parseColumn('Price', '$5', { currency: 'AUD' }).albums[0].currency).toBe('AUD');
@@ -84,6 +88,7 @@ describe('values that go to the notes', () => {
 describe('other media', () => {
     it.each([
         'Cassette',
+        'Cass, S/Sided, C45',
         '2xCass, Album',
         'Shellac, 10"',
         '12" Laserdisc',

@@ -31,6 +31,10 @@ describe('columns', () => {
         ]);
     });
 
+    it('does not import a header with one known name as an album', () => {
+        expect(readTable('Artist,Disc\nLow,Trust').dataRows).toHaveLength(1);
+    });
+
     it('recognizes a format column under an unknown header', () => {
         const { albums } = parseCsv('Artist,Title,Kind\nLow,Trust,LP\nLow,Demo,Cassette');
 
