@@ -71,6 +71,16 @@ test('single scan', async ({ page }) => {
     await saveWhenVisible(page, 'Moved to Collection', 'scanner-added');
 });
 
+test('camera failure', async ({ page }) => {
+    await openApp(page);
+    await page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = () =>
+            Promise.reject(new DOMException('In use', 'NotReadableError'));
+    });
+    await openScanner(page);
+    await saveWhenVisible(page, "The camera didn't start", 'scanner-failed');
+});
+
 test('lookup without a release', async ({ page, context }) => {
     await denyCameraAccess(page);
     await openAppWithAlbums(page);

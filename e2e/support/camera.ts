@@ -5,7 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const FRAME = { width: 480, height: 1040 };
-const FRAMES_PER_BARCODE = 5;
+const FRAMES_PER_SECOND = 4;
+const FRAMES_PER_BARCODE = 6;
 const MODULE_WIDTH = 2;
 const LABEL = { left: 115, top: 250, width: 250, height: 130 };
 const BARS = { left: 145, top: 272, height: 86 };
@@ -39,11 +40,11 @@ const drawFrame = (barcode: string | null) => {
     return Buffer.concat([Buffer.from('FRAME\n'), frame]);
 };
 
-/** Encodes a Y4M video that shows each of `barcodes` for one second. */
+/** Encodes a Y4M video that shows `barcodes` one after another. */
 const encodeVideo = (barcodes: (string | null)[]) =>
     Buffer.concat([
         Buffer.from(
-            `YUV4MPEG2 W${FRAME.width} H${FRAME.height} F${FRAMES_PER_BARCODE}:1 Ip C420jpeg\n`,
+            `YUV4MPEG2 W${FRAME.width} H${FRAME.height} F${FRAMES_PER_SECOND}:1 Ip C420jpeg\n`,
         ),
         ...barcodes.flatMap((barcode) => Array(FRAMES_PER_BARCODE).fill(drawFrame(barcode))),
     ]);

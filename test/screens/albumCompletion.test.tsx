@@ -1,7 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { formatISO } from 'date-fns/formatISO';
 
-import { CD_BARCODE, pressPromptingButton, renderAppWithReleases } from '../support/addFlow';
+import {
+    CD_BARCODE,
+    pressPromptingButton,
+    pressRadio,
+    renderAppWithReleases,
+} from '../support/addFlow';
 import { buildDraft } from '../support/factories';
 import { enterText, pressButton } from '../support/renderApp';
 
@@ -53,9 +58,7 @@ describe('Move to Collection', () => {
         await enterText('Price (USD)', '12,5');
         await enterText('Store', ' Corner Records ');
         await pressButton(/^Media grade/);
-        await fireEvent.press(
-            await screen.findByText(/Near Mint/, { includeHiddenElements: true }),
-        );
+        await pressRadio(/Near Mint/);
         await pressButton('Save and Move');
         await screen.findByText('Moved to Collection');
 
@@ -96,8 +99,6 @@ describe('Move to Collection', () => {
 
         await pressPromptingButton('Dismiss');
 
-        expect(
-            await screen.findByText('Discard your changes?', { includeHiddenElements: true }),
-        ).toBeOnTheScreen();
+        expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
     });
 });

@@ -36,10 +36,12 @@ export const useCameraPermissions = createPermissionHook({
 
 export const CameraView = (props: CameraViewProps) => <View {...props} testID="camera" />;
 
-/** Reports `barcodes` as the content of one camera frame. */
+/** Reports `barcodes` as the content of two consecutive camera frames. */
 export const scanBarcodes = async (...barcodes: string[]) => {
     const { props } = await screen.findByTestId('camera');
     await act(async () =>
-        barcodes.forEach((data) => props.onBarcodeScanned({ type: 'ean13', data })),
+        [...barcodes, ...barcodes].forEach((data) =>
+            props.onBarcodeScanned({ type: 'ean13', data }),
+        ),
     );
 };

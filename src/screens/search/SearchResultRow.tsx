@@ -42,18 +42,18 @@ export const SearchResultRow = ({ release, note, onPress }: SearchResultRowProps
             album={release}
             format={draft.format}
             coverSize={COVER_SIZE}
-            lines={[
-                joinDetails([release.artist, release.releaseYear]),
-                joinDetails([
+            lines={[joinDetails([release.artist, release.releaseYear])]}
+            trailing={renderTrailing(ownership)}
+            onPress={onPress}
+        >
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+                {joinDetails([
                     release.format && FORMAT_LABELS[release.format],
                     release.country,
                     release.catalogNumber ?? release.label,
                     release.edition,
-                ]),
-            ]}
-            trailing={renderTrailing(ownership)}
-            onPress={onPress}
-        >
+                ])}
+            </AppText>
             {!!shownNote && (
                 <AppText variant="caption" numberOfLines={1}>
                     {shownNote}
