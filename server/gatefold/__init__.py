@@ -13,7 +13,7 @@ from gatefold.database import init_database
 from gatefold.entitlement import init_entitlement
 from gatefold.entitlement.verifier import ReceiptVerifier
 from gatefold.errors import init_errors
-from gatefold.json_provider import ApiJsonProvider
+from gatefold.json_provider import ApiJsonProvider, ApiRequest
 from gatefold.live_updates import init_live_updates
 from gatefold.mail import Mailer, create_smtp_mailer
 from gatefold.media import init_media
@@ -42,6 +42,7 @@ def create_app(
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     settings = settings or Settings()
     app = APIFlask(__name__, title="Gatefold", version="1.0.0", docs_path=None)
+    app.request_class = ApiRequest
     app.json = ApiJsonProvider(app)
     app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=DEFAULT_MAX_REQUEST_BYTES)
     app.extensions.update(settings=settings, mailer=mailer or create_smtp_mailer(settings))

@@ -1,7 +1,19 @@
-from typing import Any
+"""Parsing of JSON request bodies."""
+
+from typing import Any, NoReturn
 
 import orjson
+from flask import Request
 from flask.json.provider import DefaultJSONProvider
+from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
+
+
+class ApiRequest(Request):
+    def on_json_loading_failed(self, e: ValueError | None) -> NoReturn:
+        # A chunked body declares no length, so Werkzeug truncates it at the limit.
+        if len(self.get_data()) == self.max_content_length:
+            raise RequestEntityTooLarge
+        raise BadRequest(f"The request body is not valid JSON: {e}")
 
 
 class ApiJsonProvider(DefaultJSONProvider):

@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 
 from gatefold.config import MEGABYTE
@@ -10,6 +12,12 @@ from gatefold.config import MEGABYTE
         pytest.param(b'{"email": ', 400, "bad_request", id="truncated"),
         pytest.param(b'{"email": "\xff"}', 400, "bad_request", id="not UTF-8"),
         pytest.param(b"[" * 100_000, 400, "bad_request", id="deeply nested"),
+        pytest.param(
+            b'{"email": %b}' % (b"[" * 1000 + b"]" * 1000),
+            422,
+            "validation_failed",
+            id="deeply nested email",
+        ),
         pytest.param(b"[]", 422, "validation_failed", id="array"),
         pytest.param(b" " * (MEGABYTE + 1), 413, "request_too_large", id="too large"),
     ],
@@ -18,6 +26,17 @@ def test_malformed_body_gets_the_error_shape(anonymous_client, body, status_code
     response = anonymous_client.post("/auth/login", data=body)
 
     assert (response.status_code, response.json["error"]["code"]) == (status_code, code)
+
+
+def test_chunked_body_past_the_limit_is_refused_as_too_large(anonymous_client):
+    response = anonymous_client.post(
+        "/auth/login",
+        input_stream=BytesIO(b'"%b"' % (b"a" * MEGABYTE)),
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert response.status_code == 413
 
 
 def test_body_may_start_with_a_byte_order_mark(client):

@@ -14,8 +14,9 @@ FAILED_PASSWORD_LIMIT = "10 per 15 minutes"
 def get_email_key() -> str:
     """Return a hash of the email in the request's JSON body, which is not validated yet."""
     body = request.get_json(force=True, silent=True)
-    email = str(body.get("email")) if isinstance(body, dict) else ""
-    return hash_token(ascii(normalize_email(email[:MAX_EMAIL_LENGTH])))
+    value = body.get("email") if isinstance(body, dict) else None
+    email = normalize_email(value[:MAX_EMAIL_LENGTH]) if isinstance(value, str) else ""
+    return hash_token(ascii(email))
 
 
 limit_requests_per_address = limiter.limit("20 per minute")
