@@ -105,6 +105,7 @@ test('selection', async ({ page }) => {
     await getButton(page, 'Delete').click();
     await saveScreenshot(page, 'list-selection-delete');
     await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+    await getText(page, '16 / 100').waitFor();
     await saveScreenshot(page, 'list-undo');
     await openRecentlyDeleted(page);
     await saveScreenshot(page, 'list-recently-deleted');

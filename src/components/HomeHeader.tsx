@@ -12,7 +12,6 @@ import { IconButton } from './IconButton';
 export const HOME_HEADER_HEIGHT = 76;
 
 const COMPACT_WINDOW_WIDTH = 350;
-const SUBTITLE_HIT_SLOP = { top: 13, bottom: 13, left: 20, right: 20 };
 
 interface HomeHeaderProps {
     title: string;
@@ -53,7 +52,6 @@ export const HomeHeader = ({
                 {subtitleAction ? (
                     <AppPressable
                         accessibilityHint={subtitleAction.hint}
-                        hitSlop={SUBTITLE_HIT_SLOP}
                         onPress={subtitleAction.onPress}
                         style={styles.subtitleButton}
                     >
@@ -88,5 +86,15 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.screen,
     },
     text: { flex: 1, paddingVertical: SPACING.md },
-    subtitleButton: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: 2 },
+    // The negative margins offset the padding that makes a full-size touch target.
+    subtitleButton: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        alignSelf: 'flex-start',
+        gap: 2,
+        marginTop: -10,
+        paddingTop: 10,
+        marginBottom: -SPACING.lg,
+        paddingBottom: SPACING.lg,
+    },
 });

@@ -84,6 +84,12 @@ export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWi
         },
     );
 
+    const itemCount = range ? getItemCount(range, counts) : 0;
+    // After a bulk deletion the window can lie past the end of the list.
+    if (!isLoading && pageIndex > 0 && offset >= itemCount) {
+        setPageIndex(Math.floor(itemCount / pageSize));
+    }
+
     const setVisibleIndex = useCallback(
         (index: number) => setPageIndex(Math.round(Math.max(index, 0) / pageSize)),
         [pageSize],
@@ -98,7 +104,7 @@ export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWi
         range,
         isLoading,
         error: rangeResult.error,
-        itemCount: range ? getItemCount(range, counts) : 0,
+        itemCount,
         searchCounts: range?.query.searchText && counts?.isSearch ? counts : undefined,
         setVisibleIndex,
         findLetterIndex,

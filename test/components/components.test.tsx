@@ -106,6 +106,17 @@ describe('overlays', () => {
         expect(screen.getByText('Content')).toHaveStyle({ color: COLORS.light.text });
     });
 
+    it('exposes only the top overlay to screen readers', async () => {
+        await renderOverlay(
+            <>
+                <Sheet isOpen title="Move" onClose={jest.fn()} />
+                <Sheet isOpen title="Grade" onClose={jest.fn()} />
+            </>,
+        );
+
+        expect(screen.getByRole('heading')).toHaveTextContent('Grade');
+    });
+
     it('gives the Android back button to the top overlay only', async () => {
         const addListener = jest.spyOn(BackHandler, 'addEventListener');
         const [onClose, onAnswer] = [jest.fn(), jest.fn()];

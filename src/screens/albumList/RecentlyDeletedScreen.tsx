@@ -66,7 +66,7 @@ export const RecentlyDeletedScreen = ({
                                 item.artist,
                                 joinDetails([
                                     `${formatCount(item.remainingDays, 'day')} left`,
-                                    LIST_LABELS[item.list],
+                                    item.list === 'wishlist' && LIST_LABELS.wishlist,
                                 ]),
                             ]}
                             action={

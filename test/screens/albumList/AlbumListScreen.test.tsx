@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { writeAlbums } from '../../../src/services/albums/albumRows';
 import { buildDraft, buildDrafts, buildTrack } from '../../support/factories';
-import { enterText, pressButton, renderApp } from '../../support/renderApp';
+import { enterText, pressButton, pressText, renderApp } from '../../support/renderApp';
 import { createTestServices } from '../../support/testServices';
 
 const ALBUMS = [
@@ -44,6 +45,32 @@ describe('the list', () => {
         await renderApp({ albums: ALBUMS });
 
         expect(await screen.findByText('4 / 100')).toBeVisible();
+    });
+
+    it('opens Unlock from the count', async () => {
+        await renderApp();
+
+        await pressButton('0 / 100');
+
+        expect(await screen.findByRole('button', { name: 'Restore Purchase' })).toBeVisible();
+    });
+
+    it('preselects the Wish List when adding from its tab', async () => {
+        await renderApp({ albums: ALBUMS });
+        await pressRole('tab', 'Wish List');
+
+        await pressButton('Add Album');
+
+        expect(await screen.findByRole('radio', { name: 'Wish List' })).toBeChecked();
+    });
+
+    it("lists an artist's albums from both lists", async () => {
+        await renderApp({ albums: ALBUMS });
+        await pressButton(/^Kind of Blue/);
+
+        await pressText('Miles Davis');
+
+        await expectTitles(['Kind of Blue', 'Bitches Brew']);
     });
 
     it('shows the maximum price of a wish', async () => {
@@ -237,5 +264,43 @@ describe('selection', () => {
         await pressButton('Close');
 
         expect(await screen.findByRole('tab', { name: 'Collection' })).toBeSelected();
+    });
+});
+
+describe('Recently Deleted', () => {
+    const renderDeletedAlbum = async ({ elapsedDays = 0, liveAlbums = [] } = {}) => {
+        let currentTime = Date.UTC(2026, 2, 1);
+        const services = createTestServices({ getCurrentTime: () => currentTime });
+        const { albumService, storedAlbums } = await renderApp({
+            services,
+            albums: [buildDraft()],
+        });
+        await albumService.deleteAlbums([storedAlbums[0].id]);
+        await albumService.addAlbums(liveAlbums);
+        currentTime += elapsedDays * millisecondsInDay;
+        await pressButton('Settings');
+        await pressButton(/^Recently Deleted/);
+        return albumService;
+    };
+
+    it('shows the days that remain', async () => {
+        await renderDeletedAlbum({ elapsedDays: 29.5 });
+
+        expect(await screen.findByText('1 day left')).toBeVisible();
+    });
+
+    it('omits an album after 30 days', async () => {
+        await renderDeletedAlbum({ elapsedDays: 30.5 });
+
+        expect(await screen.findByText('Nothing deleted')).toBeVisible();
+    });
+
+    it('opens Unlock instead of restoring at the limit', async () => {
+        const albumService = await renderDeletedAlbum({ liveAlbums: buildDrafts(100) });
+
+        await userEvent.press(await screen.findByRole('button', { name: 'Restore Kind of Blue' }));
+
+        await screen.findByRole('button', { name: 'Restore Purchase' });
+        expect(await albumService.countAlbums()).toEqual({ collection: 100, wishlist: 0 });
     });
 });
