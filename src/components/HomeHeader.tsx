@@ -51,6 +51,7 @@ export const HomeHeader = ({
                 </Pressable>
                 {subtitleAction ? (
                     <AppPressable
+                        aria-label={subtitle}
                         accessibilityHint={subtitleAction.hint}
                         onPress={subtitleAction.onPress}
                         style={styles.subtitleButton}
