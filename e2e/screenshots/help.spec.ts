@@ -40,7 +40,11 @@ test('help conversation', async ({ page, context, browser }) => {
 });
 
 test('help failures', async ({ page }) => {
-    await writeMessage(page, 'The server refuses a NUL character: \u0000');
+    const error = { code: 'validation_failed', message: 'It contains an invalid character.' };
+    await page.route('**/support/messages', (route) =>
+        route.fulfill({ status: 422, json: { error } }),
+    );
+    await writeMessage(page, 'Can I print my wish list?');
     await expect(getText(page, /^Not sent/)).toBeVisible();
     await page.route('**/support/messages', (route) => route.abort());
     await writeMessage(page, '「風街ろまん」のカバーが表示されません。');

@@ -18,7 +18,7 @@ const SAMPLE_TITLES = [
     'Bitches Brew',
     'Thriller',
     'Mezzanine',
-    'Upopo Sanke',
+    'Three Cheers for Sweet Revenge',
     'Random Access Memories',
     'Charm',
 ];

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
     createFakeBilling,
     FAKE_OUTCOME_KEY,
     type FakeBillingOutcome,
 } from '../../dev/fakeBilling';
+import { PRICE_TIMEOUT_MS } from '../../src/hooks/usePurchaseFlow';
 import { buildDrafts } from '../support/factories';
 import { createMemoryStorage } from '../support/fakePlatform';
 import {
@@ -37,6 +38,10 @@ const openUnlock = async (initialOutcome: FakeBillingOutcome = 'success') => {
     return { services, network, setOutcome };
 };
 
+afterEach(() => {
+    jest.useRealTimers();
+});
+
 it('counts both lists against the limit', async () => {
     await openUnlock();
 
@@ -56,6 +61,19 @@ it('offers no purchase while the price loads', async () => {
     await openUnlock('no-response');
 
     expect(await screen.findByRole('button', { name: 'Loading Price…' })).toBeDisabled();
+});
+
+it('reports the store as unavailable when the price times out', async () => {
+    const { setOutcome } = await openUnlock('unavailable');
+    const retryButton = await screen.findByRole('button', { name: 'Try Again' });
+    await setOutcome('no-response');
+    jest.useFakeTimers();
+    await fireEvent.press(retryButton);
+    await screen.findByText('Loading Price…');
+
+    await act(() => jest.advanceTimersByTime(PRICE_TIMEOUT_MS));
+
+    expect(await screen.findByText("Couldn't reach the store")).toBeVisible();
 });
 
 it('loads the price again after the store was unavailable', async () => {

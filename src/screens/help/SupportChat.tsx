@@ -16,7 +16,7 @@ const GREETING: MessageType.Text = {
     id: 'greeting',
     type: 'text',
     author: SUPPORT,
-    text: "Hi! Ask a question, send feedback or report a problem, and we'll reply here.",
+    text: 'Hi! Ask a question, send feedback or report a problem. Our reply will appear right here.',
 };
 
 const buildChatMessage = (message: SupportMessage): MessageType.Text => ({
@@ -39,10 +39,13 @@ export const SupportChat = ({
 }: SupportChatProps): ReactElement => {
     const theme = useChatTheme();
     const messagesById = new Map(messages.map((message) => [message.id, message]));
+    const chatMessages = messages.map(buildChatMessage);
+    // The chat draws the first date divider only if its oldest message has a time.
+    const greeting = { ...GREETING, createdAt: chatMessages[0]?.createdAt };
     return (
         <Chat
             user={USER}
-            messages={[GREETING, ...messages.map(buildChatMessage)].reverse()}
+            messages={[greeting, ...chatMessages].reverse()}
             theme={theme}
             showUserNames
             usePreviewData={false}

@@ -18,7 +18,8 @@ export const ColumnChart = ({ bars }: { bars: ChartBar[] }): ReactElement => {
     const { width, fontScale } = useWindowDimensions();
     const chartWidth = Math.min(width, SIZES.maxContentWidth) - 2 * CHART_MARGIN;
     if (chartWidth / bars.length < MIN_COLUMN_WIDTH * Math.max(1, fontScale)) {
-        return <RowChart bars={bars} />;
+        const nonEmptyBars = bars.filter((bar) => bar.albumCount > 0);
+        return <RowChart bars={nonEmptyBars.length > 0 ? nonEmptyBars : bars} />;
     }
 
     const maxCount = getMaxCount(bars);

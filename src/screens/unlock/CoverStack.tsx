@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AlbumCover, getCoverRadius, Icon } from '../../components';
 import { useFeaturedCovers } from '../../hooks/useFeaturedCovers';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 /** In drawing order. `offset` is a fraction of the cover size. */
 const COVER_LAYOUTS = [
@@ -14,10 +12,14 @@ const COVER_LAYOUTS = [
     { coverIndex: 0, offset: 0, rotate: '0deg', scale: 1 },
 ];
 
+interface CoverStackProps {
+    size: number;
+    hasCheckmark: boolean;
+}
+
 /** The user's own covers. Patterns fill in for a collection of fewer than three albums. */
-export const CoverStack = ({ hasCheckmark }: { hasCheckmark: boolean }): ReactElement => {
+export const CoverStack = ({ size, hasCheckmark }: CoverStackProps): ReactElement => {
     const styles = useStyles();
-    const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 100 : 150;
     const covers = useFeaturedCovers(COVER_LAYOUTS.length);
     return (
         <View aria-hidden style={[styles.stack, { width: size, height: size }]}>
@@ -37,7 +39,7 @@ export const CoverStack = ({ hasCheckmark }: { hasCheckmark: boolean }): ReactEl
                             album={
                                 covers[coverIndex] ?? {
                                     artist: 'Gatefold',
-                                    title: `Volume ${coverIndex + 1}`,
+                                    title: `Side ${coverIndex + 1}`,
                                     coverUrl: null,
                                 }
                             }

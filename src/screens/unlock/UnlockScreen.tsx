@@ -22,6 +22,7 @@ import { UnlockNotice } from './UnlockNotice';
 
 /** With larger text, a fixed footer would leave no room for the content. */
 const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
+const COMPACT_WINDOW_HEIGHT = 760;
 
 const describeLimit = (counts?: AlbumCounts): string => {
     const albumCount = counts ? counts.collection + counts.wishlist : 0;
@@ -33,7 +34,9 @@ export const UnlockScreen = (): ReactElement => {
     const flow = usePurchaseFlow();
     const { data: counts } = useAlbumCounts();
     const isAccountUnlocked = useSessionStore((state) => state.account?.unlocked);
-    const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
+    const { height, fontScale } = useWindowDimensions();
+    const isCompact = height < COMPACT_WINDOW_HEIGHT;
+    const isFooterFixed = fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
     const isUnlocked = flow.state === 'unlocked';
     const footer = (
         <>
@@ -48,9 +51,14 @@ export const UnlockScreen = (): ReactElement => {
                 bottomInset={isFooterFixed ? SPACING.lg : undefined}
                 contentContainerStyle={styles.content}
             >
-                <CoverStack hasCheckmark={isUnlocked} />
+                <CoverStack size={isCompact ? 96 : 136} hasCheckmark={isUnlocked} />
                 <View style={styles.introduction}>
-                    <AppText role="heading" aria-live="polite" variant="title" isCentered>
+                    <AppText
+                        role="heading"
+                        aria-live="polite"
+                        variant={isCompact ? 'heading' : 'title'}
+                        isCentered
+                    >
                         {isUnlocked ? 'Gatefold is unlocked' : 'Room for every album'}
                     </AppText>
                     <AppText color="textMuted" isCentered>
