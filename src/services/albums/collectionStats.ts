@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { and, count, desc, eq, gte, isNotNull, lt, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, isNotNull, lt, ne, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Album } from '../../types/album';
@@ -51,11 +51,17 @@ const sumSpending = (executor: SqlExecutor): Promise<CurrencyTotal[]> => {
 };
 
 const countDecades = (executor: SqlExecutor): Promise<DecadeCount[]> => {
-    const decade = sql<number>`${albumListings.releaseYear} / 10 * 10`;
-    return executor
-        .select({ decade, albumCount: count() })
+    // Grouping by year first follows the index, so only the distinct years are sorted.
+    const years = executor
+        .select({ year: albumListings.releaseYear, albumCount: count().as('album_count') })
         .from(albumListings)
         .where(and(isInCollection, isNotNull(albumListings.releaseYear)))
+        .groupBy(albumListings.releaseYear)
+        .as('years');
+    const decade = sql<number>`${years.year} / 10 * 10`;
+    return executor
+        .select({ decade, albumCount: sql<number>`sum(${years.albumCount})` })
+        .from(years)
         .groupBy(decade)
         .orderBy(decade);
 };
@@ -66,6 +72,13 @@ const rankNames = (
     keyColumn: SQLiteColumn,
     nameColumn: SQLiteColumn,
 ): Promise<NameCount[]> => {
+    const topKeys = executor
+        .select({ key: keyColumn })
+        .from(albumListings)
+        .where(and(isInCollection, ne(keyColumn, '')))
+        .groupBy(keyColumn)
+        .orderBy(desc(count()), keyColumn)
+        .limit(MAX_RANKING_LENGTH);
     const spellings = executor
         .select({
             key: sql<string>`${keyColumn}`.as('name_key'),
@@ -73,7 +86,7 @@ const rankNames = (
             albumCount: count().as('album_count'),
         })
         .from(albumListings)
-        .where(and(isInCollection, ne(keyColumn, '')))
+        .where(and(isInCollection, inArray(keyColumn, topKeys)))
         .groupBy(keyColumn, nameColumn)
         .as('spellings');
     const albumCount = sql<number>`sum(${spellings.albumCount})`;
@@ -85,7 +98,6 @@ const rankNames = (
             // With max() in the query, SQLite reads the bare `name` column from the maximum's row.
             .having(sql`max(${spellings.albumCount}) > 0`)
             .orderBy(desc(albumCount), sql`${spellings.key}`)
-            .limit(MAX_RANKING_LENGTH)
     );
 };
 
