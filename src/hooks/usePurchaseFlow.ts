@@ -1,23 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import type { Billing, PurchaseStatus } from '../types/billing';
+import { loadPrice } from '../services/unlockPrice';
+import type { PurchaseStatus } from '../types/billing';
 import { getUnlockState, type UnlockAction, type UnlockState } from '../utils/unlockState';
 import { useIsOnline } from './useConnectivity';
 import { useRuntime } from './useRuntime';
-
-export const PRICE_TIMEOUT_MS = 15_000;
-
-const loadPrice = (billing: Billing, signal: AbortSignal): Promise<string> =>
-    new Promise((resolve, reject) => {
-        const timer = setTimeout(
-            () => reject(new Error(`No price within ${PRICE_TIMEOUT_MS} ms`)),
-            PRICE_TIMEOUT_MS,
-        );
-        const clearTimer = (): void => clearTimeout(timer);
-        signal.addEventListener('abort', clearTimer);
-        billing.getPrice().then(resolve, reject).finally(clearTimer);
-    });
 
 export interface PurchaseFlow {
     state: UnlockState;
@@ -53,7 +41,7 @@ export const usePurchaseFlow = (): PurchaseFlow => {
                 services.haptics.play('success');
             }
         },
-        gcTime: 0,
+        gcTime: Infinity,
     });
 
     return {

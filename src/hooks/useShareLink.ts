@@ -62,7 +62,7 @@ export const useShareLink = (): ShareLink => {
                 message: `${FAILURE_MESSAGES[action]} ${getErrorMessage(error)}`,
                 tone: 'error',
             }),
-        gcTime: 0,
+        gcTime: Infinity,
     });
 
     return {
