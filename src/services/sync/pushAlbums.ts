@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 
-import type { Album } from '../../types/album';
 import type { SyncCursor } from '../../types/sync';
 import { describeRejection } from '../../utils/syncRejection';
 import { isAnyOf } from '../database/bulkStatements';
@@ -8,7 +7,7 @@ import type { SqlExecutor } from '../database/database';
 import { albums } from '../database/schema/albums';
 import type { BatchLimit } from './batchLimit';
 import { markCoversUnsynced } from './coverSync';
-import { countSendableAlbums, readPushBatch, type PushBatch } from './pushBatch';
+import { countSendableAlbums, readPushBatch, serializePushBatch, type PushRow } from './pushBatch';
 import { storedCursor } from './syncCursor';
 import { runConcurrently, verifyEpoch, type SyncRun } from './syncRun';
 import { CURRENT_REVISION_ID, readStoredRevisions, updateConflictStates } from './syncStates';
@@ -17,25 +16,25 @@ import type { PushResponse } from './wireAlbums';
 const EMPTY_ACCOUNT_CURSOR = new Date(0).toISOString();
 
 interface SentBatch {
-    albums: Album[];
+    rows: PushRow[];
     response: PushResponse;
 }
 
-/** Records `results` on the rows whose revision is still the one in `sentAlbums`. */
+/** Records `results` on the rows whose revision is still the one in `sentRows`. */
 const saveResults = async (
     transaction: SqlExecutor,
     ownerId: string,
-    sentAlbums: Album[],
+    sentRows: PushRow[],
     results: PushResponse['results'],
 ): Promise<void> => {
     const storedRevisions = await readStoredRevisions(
         transaction,
-        sentAlbums.map(({ id }) => id),
+        sentRows.map(({ id }) => id),
     );
     const acceptedIds: string[] = [];
-    for (const [index, { id, revisionIds }] of sentAlbums.entries()) {
+    for (const [index, { id, revisionId }] of sentRows.entries()) {
         const result = results[index];
-        if (!result || storedRevisions.get(id)?.revisionId !== revisionIds[0]) {
+        if (!result || storedRevisions.get(id)?.revisionId !== revisionId) {
             continue;
         }
         if (result.status === 'accepted') {
@@ -61,10 +60,10 @@ const getCursorAfterPush = (
         ? writtenRange.lastPulledAt
         : lastPulledAt;
 
-const saveResponse = (run: SyncRun, { albums: sentAlbums, response }: SentBatch): Promise<void> =>
+const saveResponse = (run: SyncRun, { rows, response }: SentBatch): Promise<void> =>
     run.commitChanges(async (transaction, cursor) => {
         verifyEpoch(cursor, response.syncEpoch);
-        await saveResults(transaction, cursor.ownerId, sentAlbums, response.results);
+        await saveResults(transaction, cursor.ownerId, rows, response.results);
         await markCoversUnsynced(transaction, response.missingCoverKeys);
         await storedCursor.write(transaction, {
             ...cursor,
@@ -73,18 +72,16 @@ const saveResponse = (run: SyncRun, { albums: sentAlbums, response }: SentBatch)
         });
     });
 
-const sendBatch = async (run: SyncRun, batch: PushBatch, limit: BatchLimit): Promise<SentBatch> => {
+const sendBatch = async (run: SyncRun, rows: PushRow[], limit: BatchLimit): Promise<SentBatch> => {
     const request = run.sendRequest((client, init) =>
         client.POST('/sync/push', {
             ...init,
-            body: { albums: batch.albums },
-            bodySerializer: () => batch.body,
+            // The rows are JSON already, so the serializer replaces this empty list.
+            body: { albums: [] },
+            bodySerializer: () => serializePushBatch(rows),
         }),
     );
-    return {
-        albums: batch.albums,
-        response: await limit.halveOnTimeout(batch.albums.length, request),
-    };
+    return { rows, response: await limit.halveOnTimeout(rows.length, request) };
 };
 
 /**
@@ -98,19 +95,21 @@ export const pushAlbums = async (run: SyncRun, limit: BatchLimit): Promise<void>
     const completeBatch = async (sentBatch: SentBatch | null): Promise<void> => {
         if (sentBatch) {
             await saveResponse(run, sentBatch);
-            completedCount += sentBatch.albums.length;
+            completedCount += sentBatch.rows.length;
         }
     };
 
+    const readNextBatch = (batch: PushRow[]): Promise<PushRow[]> =>
+        readPushBatch(run.executor, batch, limit.getSize());
+
     try {
         let sentBatch: SentBatch | null = null;
-        let batch = await readPushBatch(run.executor, 0, limit.getSize());
-        while (batch) {
-            const { lastRowId } = batch;
+        let batch = await readNextBatch([]);
+        while (batch.length > 0) {
             const request = sendBatch(run, batch, limit);
-            const nextBatch: Promise<PushBatch | null> = completeBatch(sentBatch).then(() => {
+            const nextBatch: Promise<PushRow[]> = completeBatch(sentBatch).then(() => {
                 run.reportProgress({ phase: 'push', completedCount, totalCount });
-                return readPushBatch(run.executor, lastRowId, limit.getSize());
+                return readNextBatch(batch);
             });
             [sentBatch, batch] = await runConcurrently(request, nextBatch);
         }

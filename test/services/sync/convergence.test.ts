@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Album } from '../../../src/types/album';
 import { DEVICE_COUNT, startSimulation, type Step } from '../../support/sync/simulation';

@@ -1,5 +1,3 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import { createLiveUpdateService } from '../../../src/services/api/liveUpdateService';
 import type { LiveUpdateService } from '../../../src/types/services';
 import { getErrorMessage } from '../../../src/utils/errors';
@@ -8,16 +6,16 @@ import { requestJson } from '../../support/serverAccounts';
 import type { Device } from '../../support/sync/device';
 import { answerAsCaptivePortal, passRequest } from '../../support/sync/interceptors';
 import { setUpSyncServer } from '../../support/sync/syncServer';
+import { waitForState } from '../../support/waitForState';
 
 const CURSOR_WRITE_PATTERN = /insert into "app_state"/;
 
 const server = setUpSyncServer();
 
-const waitForState = <State>(store: StoreApi<State>, isExpected: (state: State) => boolean) =>
-    new Promise<void>((resolve) => store.subscribe((state) => isExpected(state) && resolve()));
-
-const waitForAutomaticSync = ({ runtime }: Device) =>
-    waitForState(runtime.account.syncStore, ({ isSyncing, error }) => !isSyncing && !error);
+const waitForAutomaticSync = async ({ runtime }: Device) => {
+    await waitForState(runtime.account.syncStore, ({ isSyncing }) => isSyncing);
+    await waitForState(runtime.account.syncStore, ({ isSyncing, error }) => !isSyncing && !error);
+};
 
 /** The tablet has an edit to pull. */
 const createPairWithRemoteEdit = async () => {
@@ -183,11 +181,13 @@ describe('a live connection', () => {
         const { account, tablet } = await connectDevice();
 
         await Promise.all([
-            waitForState(tablet.runtime.sessionStore, () => true),
+            waitForState(tablet.runtime.sessionStore, (session) => session.account.shareEnabled),
             requestJson(`${server.getUrl()}/share`, { token: account.token, body: {} }),
         ]);
 
-        expect(tablet.getSession().account).toMatchObject({ shareEnabled: true });
+        expect(tablet.getSession().account).toMatchObject({
+            shareUrl: expect.stringContaining('/s/'),
+        });
     });
 
     it('expires the sign-in when the token is revoked', async () => {
@@ -195,7 +195,7 @@ describe('a live connection', () => {
         const { account, tablet } = await connectDevice();
 
         await Promise.all([
-            waitForState(tablet.runtime.sessionStore, () => true),
+            waitForState(tablet.runtime.sessionStore, ({ token }) => token === null),
             server.revokeDeviceTokens(account),
         ]);
 
