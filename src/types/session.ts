@@ -25,7 +25,6 @@ export interface Credentials {
 
 /** A sign-in to another account than the one that this phone's albums last belonged to. */
 export interface AccountSwitch {
-    email: string;
     previousEmail: string;
     albumCount: number;
     /** The number of albums that the previous account holds unchanged. */

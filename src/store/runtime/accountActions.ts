@@ -53,7 +53,6 @@ export const createAccountActions = (
         const { exists, syncEpoch } = await accountApi.fetchAccountStatus(token, owner.userId);
         const isBackedUp = exists && syncEpoch === owner.syncEpoch;
         const choice = await promptSwitch({
-            email: account.email,
             previousEmail: owner.email,
             albumCount,
             removableCount: isBackedUp ? await countUnchangedAlbums(database.executor) : 0,

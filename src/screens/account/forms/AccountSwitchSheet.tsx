@@ -31,7 +31,7 @@ export const AccountSwitchSheet = ({
                 <ListRow
                     icon="cloud-upload-outline"
                     title="Add Albums to This Account"
-                    subtitle={`They'll be backed up to ${request.email}.`}
+                    subtitle="They stay here and are backed up."
                     onPress={() => request.answerPrompt('add')}
                 />
                 {request.removableCount > 0 && (

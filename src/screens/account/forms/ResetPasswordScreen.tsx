@@ -28,7 +28,7 @@ export const ResetPasswordScreen = ({ route }: RootScreenProps<'ResetPassword'>)
 
     return (
         <FormScreen
-            title="Check Your Email"
+            title="Enter Code"
             icon="mail-open-outline"
             message={`If ${email} has an account, its code is on the way. It works for 10 minutes.`}
             form={form}
