@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components';
@@ -13,13 +13,38 @@ const MAX_HEIGHT = ASCENDING_LETTERS.length * 17;
 const BUBBLE_SIZE = 56;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+interface LettersProps {
+    letters: string[];
+    /** Draws one in `stride` letters. */
+    stride: number;
+}
+
+const Letters = memo(function Letters({ letters, stride }: LettersProps): ReactElement[] {
+    const styles = useStyles();
+    return letters.map((letter, index) => (
+        <View key={letter} style={styles.slot}>
+            {index % stride === 0 && (
+                <AppText
+                    variant="micro"
+                    color="textMuted"
+                    allowFontScaling={false}
+                    selectable={false}
+                    style={styles.letter}
+                >
+                    {letter}
+                </AppText>
+            )}
+        </View>
+    ));
+});
+
 interface AlphabetIndexProps {
     isDescending: boolean;
     bottomInset: number;
     onSelect: (letter: string) => void;
 }
 
-/** A vertical slider over the letters. Where they do not all fit, every other one is drawn. */
+/** A vertical slider over the letters. Where they do not all fit, only some are drawn. */
 export const AlphabetIndex = ({
     isDescending,
     bottomInset,
@@ -81,21 +106,7 @@ export const AlphabetIndex = ({
                 onResponderTerminate={() => setIsDragging(false)}
                 style={styles.track}
             >
-                {letters.map((letter, index) => (
-                    <View key={letter} style={styles.slot}>
-                        {index % stride === 0 && (
-                            <AppText
-                                variant="micro"
-                                color="textMuted"
-                                allowFontScaling={false}
-                                selectable={false}
-                                style={styles.letter}
-                            >
-                                {letter}
-                            </AppText>
-                        )}
-                    </View>
-                ))}
+                <Letters letters={letters} stride={stride} />
                 {isDragging && (
                     <View
                         style={[
