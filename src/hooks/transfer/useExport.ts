@@ -24,7 +24,7 @@ export const useExport = (): Export => {
         mutationFn: (kind: ExportKind) => exporter.exportAlbums(kind, setProgress),
         onError: logError,
         onSettled: () => setProgress(null),
-        gcTime: 0,
+        gcTime: Infinity,
     });
     return {
         runningKind: isPending ? variables : null,
