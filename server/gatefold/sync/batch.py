@@ -108,8 +108,10 @@ class AlbumBatch:
         self.cursor = max(self._now, self.cursor + MILLISECOND)
 
     def _match_rows(self, album_ids: list[str]) -> ColumnElement[bool]:
-        has_listed_id = Album.id == any_(literal(album_ids, ARRAY(Text)))
-        return (Album.owner_id == self._owner_id) & has_listed_id
+        # The subquery hides the owner from the planner. Statistics take a new account to be empty,
+        # and the planner would then scan all of its rows on each push.
+        owner_id = select(literal(self._owner_id)).scalar_subquery()
+        return (Album.owner_id == owner_id) & (Album.id == any_(literal(album_ids, ARRAY(Text))))
 
     def _load_rows(self, album_ids: list[str]) -> dict[str, AlbumRow | None]:
         result = self._session.execute(select(Album.__table__).where(self._match_rows(album_ids)))

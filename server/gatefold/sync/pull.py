@@ -12,12 +12,14 @@ from sqlalchemy import ColumnElement, DateTime, Text, bindparam, cast, func, sel
 from sqlalchemy.orm import Session
 from sqlalchemy.sql import Executable
 
+from gatefold.auth.models import Account
 from gatefold.config import MEGABYTE
 from gatefold.sync.models import Album
 from gatefold.sync.schemas import PulledAlbum
 
 # A page ends with the album that reaches this size.
 PAGE_BYTE_THRESHOLD = 2 * MEGABYTE
+MAX_COUNTED_ALBUMS = 5000
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 IS_AFTER_CURSOR = (Album.owner_id == bindparam("owner_id")) & (
@@ -73,6 +75,9 @@ def pull_page(session: Session, owner_id: UUID, since: datetime, limit: int) -> 
     return PulledPage(documents, cursor, has_more=len(documents) < len(candidates))
 
 
-def count_rows_after(session: Session, owner_id: UUID, cursor: datetime) -> int:
+def count_remaining_rows(session: Session, account: Account, page: PulledPage) -> int:
+    """For a large account, return an estimate that omits deletions and conflict copies."""
+    if account.album_count > MAX_COUNTED_ALBUMS:
+        return account.album_count - len(page.documents)
     statement = select(func.count()).where(IS_AFTER_CURSOR)
-    return session.execute(statement, {"owner_id": owner_id, "since": cursor}).scalar_one()
+    return session.execute(statement, {"owner_id": account.id, "since": page.cursor}).scalar_one()

@@ -11,7 +11,7 @@ from gatefold.clock import UNIX_EPOCH, format_timestamp
 from gatefold.config import MEGABYTE
 from gatefold.database import db
 from gatefold.sync.epoch import get_sync_epoch
-from gatefold.sync.pull import count_rows_after, pull_page
+from gatefold.sync.pull import count_remaining_rows, pull_page
 from gatefold.sync.push import push_albums
 from gatefold.sync.schemas import BackupStatus, PullQuery, PullResponse, PushRequest, PushResponse
 from gatefold.sync.token_history import record_pulled_page
@@ -59,7 +59,7 @@ def pull_changes(query_data: PullQuery) -> Response:
     page = pull_page(db.session, token.account_id, since, query_data.limit)
     remaining_count = None
     if query_data.since is None:
-        remaining_count = count_rows_after(db.session, token.account_id, page.cursor)
+        remaining_count = count_remaining_rows(db.session, token.account, page)
     body = {
         "albums": [orjson.Fragment(document) for document in page.documents],
         "lastPulledAt": format_timestamp(page.cursor),

@@ -175,6 +175,6 @@ class PullResponse(ApiModel):
     last_pulled_at: Timestamp
     has_more: bool
     remaining_count: int | None = Field(
-        description="The number of rows after this page. Null if the request had `since`."
+        description="An estimate of the rows after this page. Null if the request had `since`."
     )
     sync_epoch: str

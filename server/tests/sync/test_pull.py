@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import update
 
+from gatefold.auth.models import Account
 from gatefold.sync.models import Album
 from gatefold.sync.schemas import PullResponse
 from tests.api_client import PASSWORD
@@ -72,6 +73,13 @@ def test_first_page_reports_what_remains(client, limit, expected):
     page = client.get("/sync/pull", query_string={"limit": limit}).json
 
     assert (len(page["albums"]), page["hasMore"], page["remainingCount"]) == expected
+
+
+def test_remaining_count_of_a_large_account_comes_from_its_counter(client, session, stored_album):
+    session.get(Account, client.account_id).album_count = 100_000
+    session.commit()
+
+    assert client.pull_page()["remainingCount"] == 99_999
 
 
 def test_page_ends_early_when_albums_are_large(client):
