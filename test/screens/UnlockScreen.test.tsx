@@ -5,7 +5,6 @@ import {
     FAKE_OUTCOME_KEY,
     type FakeBillingOutcome,
 } from '../../dev/fakeBilling';
-import { PRICE_TIMEOUT_MS } from '../../src/hooks/usePurchaseFlow';
 import { buildDrafts } from '../support/factories';
 import { createMemoryStorage } from '../support/fakePlatform';
 import {

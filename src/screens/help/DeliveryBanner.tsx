@@ -23,7 +23,7 @@ export const DeliveryBanner = ({ problem, onRetry }: DeliveryBannerProps): React
             return (
                 <Banner
                     icon="cloud-offline-outline"
-                    title="Couldn't reach support. We'll keep trying."
+                    title="Couldn't reach support."
                     action={{ label: 'Retry', onPress: onRetry }}
                 />
             );
