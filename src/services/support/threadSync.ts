@@ -4,7 +4,8 @@ import type { SupportMessage } from '../../types/support';
 import { ApiError } from '../../utils/errors';
 import { isFinalRefusal } from '../../utils/refusals';
 import type { ApiClient, RequestOptions } from '../api/apiClient';
-import type { Database, SqlExecutor } from '../database/database';
+import type { Database } from '../database/database';
+import { defineStoredValue } from '../database/storedValue';
 import { createDeviceTokenService, type DeviceToken } from './deviceTokens';
 import { assignMessages, listMessages, mergeThread, updateMessage } from './supportMessages';
 
@@ -32,18 +33,35 @@ interface ThreadSyncOptions {
     api: ApiClient;
 }
 
+/** The account that the stored threads were last assigned to. Null when signed out. */
+const storedThreadUserId = defineStoredValue<string>('supportThreadUserId');
+
 const isTokenRetired = (error: unknown): boolean =>
     error instanceof ApiError && error.refusal?.code === 'device_token_retired';
 
 export const createThreadSync = ({ services, database, api }: ThreadSyncOptions): ThreadSync => {
+    const { executor } = database;
     const tokenService = createDeviceTokenService(services);
 
-    const prepareDevice = async (transaction: SqlExecutor): Promise<Author | null> => {
-        if ((await listMessages(transaction, null)).length === 0) {
+    const assignThread = async (userId: string | null): Promise<void> => {
+        if ((await storedThreadUserId.read(executor)) === userId) {
+            return;
+        }
+        await database.runTransaction(async (transaction) => {
+            await assignMessages(transaction, userId);
+            if (userId) {
+                await tokenService.assignToken(transaction, userId);
+            }
+            await storedThreadUserId.write(transaction, userId);
+        });
+    };
+
+    const prepareDevice = async (): Promise<Author | null> => {
+        if ((await listMessages(executor, null)).length === 0) {
             return null;
         }
-        const [storedToken] = await tokenService.listTokens(transaction, null);
-        const token = storedToken ?? (await tokenService.createToken(transaction));
+        const [storedToken] = await tokenService.listTokens(executor, null);
+        const token = storedToken ?? (await tokenService.createToken(executor));
         return { userId: null, credentials: { deviceToken: token.value }, deviceTokens: [token] };
     };
 
@@ -52,7 +70,7 @@ export const createThreadSync = ({ services, database, api }: ThreadSyncOptions)
             await api.send({ ...options, deviceToken: token.value }, (client, init) =>
                 client.POST('/support/claim', { ...init }),
             );
-            await tokenService.deleteToken(database.executor, token);
+            await tokenService.deleteToken(executor, token);
         }
     };
 
@@ -79,12 +97,12 @@ export const createThreadSync = ({ services, database, api }: ThreadSyncOptions)
         signal: AbortSignal,
     ): Promise<void> => {
         const options = { ...credentials, signal };
-        const messages = await listMessages(database.executor, userId);
+        const messages = await listMessages(executor, userId);
         for (const message of messages.filter(({ state }) => state === 'queued')) {
             if (signal.aborted) {
                 return;
             }
-            await updateMessage(database.executor, message.id, await sendMessage(message, options));
+            await updateMessage(executor, message.id, await sendMessage(message, options));
         }
         const thread = await api.send(options, (client, init) =>
             client.GET('/support/messages', { ...init }),
@@ -95,17 +113,15 @@ export const createThreadSync = ({ services, database, api }: ThreadSyncOptions)
     };
 
     return {
-        prepareAuthor: ({ account, token }) =>
-            database.runTransaction(async (transaction) => {
-                await assignMessages(transaction, account?.userId ?? null);
-                if (!account) {
-                    return prepareDevice(transaction);
-                }
-                const { userId } = account;
-                await tokenService.assignToken(transaction, userId);
-                const deviceTokens = await tokenService.listTokens(transaction, userId);
-                return token ? { userId, credentials: { token }, deviceTokens } : null;
-            }),
+        async prepareAuthor({ account, token }) {
+            await assignThread(account?.userId ?? null);
+            if (!account) {
+                return prepareDevice();
+            }
+            const { userId } = account;
+            const deviceTokens = await tokenService.listTokens(executor, userId);
+            return token ? { userId, credentials: { token }, deviceTokens } : null;
+        },
         async syncThread(author, signal) {
             if (author.userId) {
                 await claimThreads(author.deviceTokens, { ...author.credentials, signal });
@@ -115,7 +131,7 @@ export const createThreadSync = ({ services, database, api }: ThreadSyncOptions)
             } catch (error) {
                 const [deviceToken] = author.deviceTokens;
                 if (deviceToken && isTokenRetired(error)) {
-                    await tokenService.deleteToken(database.executor, deviceToken);
+                    await tokenService.deleteToken(executor, deviceToken);
                 }
                 throw error;
             }
