@@ -35,7 +35,7 @@ export const buildPushedAlbumJson = (): SQL<string> => {
 export const toSyncedAlbum = (album: PulledAlbum, ownerId: string): Album => ({
     ...album,
     ownerId,
-    tracks: album.tracks.map((track) => ({ albumId: album.id, ...track })),
+    tracks: album.tracks.map((track) => ({ ...track, albumId: album.id })),
     syncState: 'synced',
     syncError: null,
     syncedRevisionId: album.revisionIds[0] ?? null,

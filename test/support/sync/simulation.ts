@@ -128,6 +128,7 @@ const createActions = (server: SyncServer, devices: Device[], history: History) 
             for (const device of devices.filter((device) => device !== absentDevice)) {
                 await device.runSync();
             }
+            openedAlbums.clear();
             history.currentTime += ABSENCE_DAYS * millisecondsInDay;
             await server.purgeAfterDays(ABSENCE_DAYS);
             for (const { runtime } of devices) {
