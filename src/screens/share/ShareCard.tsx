@@ -16,7 +16,7 @@ export const ShareCard = (): ReactElement => {
                 subtitle="Notes and prices stay private"
                 value={url !== null}
                 isDisabled={!canChange}
-                onChange={(isEnabled) => changeLink(isEnabled ? 'enable' : 'disable')}
+                onChange={(isEnabled) => void changeLink(isEnabled ? 'enable' : 'disable')}
             />
             <View style={styles.content}>
                 {url !== null && (
@@ -42,7 +42,7 @@ export const ShareCard = (): ReactElement => {
                                 icon="refresh"
                                 label="New Link"
                                 isDisabled={!canChange}
-                                onPress={() => changeLink('regenerate')}
+                                onPress={() => void changeLink('regenerate')}
                             />
                         </View>
                     </>
