@@ -40,7 +40,7 @@ const describeLastSync = ({ lastSyncedTime, currentTime }: SyncConditions): stri
 
 const describeProgress = ({ phase, completedCount, totalCount }: SyncProgress): SyncStatus => {
     const status = { kind: 'syncing', title: PHASE_TITLES[phase] } as const;
-    // Changes that are made during the sync are not in `totalCount`.
+    // `totalCount` may be an estimate, and omits changes that are made during the sync.
     if (totalCount === null || completedCount > totalCount) {
         return { ...status, detail: `${completedCount.toLocaleString()} so far` };
     }
