@@ -33,7 +33,7 @@ const childProcesses = [
         stdio: ['ignore', 'inherit', 'inherit'],
     }),
     // Expo gets the terminal's input for its keyboard commands.
-    spawn('expo', ['start', ...expoArguments, 'dev'], { stdio: 'inherit' }),
+    spawn('expo', ['start', '--dev-client', ...expoArguments, 'dev'], { stdio: 'inherit' }),
 ];
 
 const stopChildProcesses = (): void => childProcesses.forEach((child) => child.kill());
