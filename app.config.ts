@@ -8,5 +8,10 @@ export default ({ config }: ConfigContext): ConfigContext['config'] => {
             `A release build requires GATEFOLD_API_URL, the server's https:// address; got "${apiUrl}"`,
         );
     }
-    return { ...config, extra: { apiUrl } };
+    return {
+        ...config,
+        // Not in app.json, because dev/ shares that file and has another project root.
+        plugins: [...(config.plugins ?? []), './plugins/withAndroidBackupRules.ts'],
+        extra: { apiUrl },
+    };
 };
