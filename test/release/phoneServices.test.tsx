@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { randomBytes } from 'node:crypto';
 
 import { App } from '../../App';
 import { createPhoneServices } from '../../src/services/platform/phoneServices';
@@ -75,17 +76,18 @@ it('stores a cover under its file name only', async () => {
     expect(await coverFiles.listFileNames()).toEqual(['cover.jpg']);
 });
 
-it('reads the bytes of a picked document', async () => {
-    const file = new File(Paths.cache, 'picked.csv');
-    await file.write('a,b');
+it.each([0, 3, 9_000_001])('reads all %d bytes of a picked document', async (byteCount) => {
+    const content = randomBytes(byteCount);
+    const file = new File(Paths.cache, 'picked.zip');
+    await file.write(new Uint8Array(content));
     jest.mocked(getDocumentAsync).mockResolvedValue({
         canceled: false,
-        assets: [{ name: 'Records.csv', uri: file.uri }],
+        assets: [{ name: 'Records.zip', uri: file.uri }],
     });
 
     const document = await createServices().documents.pickDocument();
 
-    expect([...(await document.readBytes())]).toEqual([97, 44, 98]);
+    expect(content.equals(await document.readBytes())).toBe(true);
 });
 
 it('shares a document as a file of the same name', async () => {

@@ -1,8 +1,24 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { DocumentService } from '../../types/services';
+import type { Bytes, DocumentService } from '../../types/services';
+
+const READ_CHUNK_BYTES = 4 * 1024 * 1024;
+
+/** `File.bytes` holds the whole file on Android's Java heap, which a large backup exceeds. */
+const readFileInChunks = async (file: File): Promise<Bytes> => {
+    const bytes = new Uint8Array(file.size);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+        for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
+            bytes.set(await handle.readBytes(READ_CHUNK_BYTES), offset);
+        }
+        return bytes;
+    } finally {
+        handle.close();
+    }
+};
 
 export const createDocumentService = (): DocumentService => ({
     async pickDocument() {
@@ -13,7 +29,7 @@ export const createDocumentService = (): DocumentService => ({
             return null;
         }
         const file = new File(asset.uri);
-        return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+        return { name: asset.name, byteCount: file.size, readBytes: () => readFileInChunks(file) };
     },
     async shareDocument({ name, mimeType, bytes }) {
         const file = new File(Paths.cache, name);
