@@ -45,6 +45,7 @@ const ThemedNavigation = (): ReactElement => {
 
 const RunningApp = ({ runtime }: { runtime: Runtime }): ReactElement => {
     const appearance = useStore(runtime.settingsStore, (state) => state.appearance);
+    useEffect(() => runtime.services.setNativeAppearance(appearance), [runtime, appearance]);
     return (
         <RuntimeContext value={runtime}>
             <QueryClientProvider client={runtime.queryClient}>

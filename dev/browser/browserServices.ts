@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { prepareZXingModule } from 'barcode-detector';
-import zxingReaderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 
 import { createPhotoService } from '../../src/services/platform/photoService';
 import { createPortableServices } from '../../src/services/platform/portableServices';
 import type { Services } from '../../src/types/services';
+import { installBarcodeDetector } from './barcodeDetector';
 import { createBrowserCoverFiles } from './browserCoverFiles';
 import { createBrowserDocuments } from './browserDocuments';
 import { configurePreviewDatabase } from './previewDatabase';
@@ -13,8 +12,7 @@ const copyLink = (url: string): Promise<void> => navigator.clipboard.writeText(u
 
 /** Creates the services of the browser preview, with stand-ins for what only a phone has. */
 export const createBrowserServices = (apiUrl: string): Omit<Services, 'billing'> => {
-    // expo-camera would otherwise load the barcode decoder from a CDN.
-    prepareZXingModule({ overrides: { locateFile: () => zxingReaderUrl } });
+    installBarcodeDetector();
 
     // A multiline TextInput grows with its text on a phone.
     document.head.insertAdjacentHTML(
@@ -42,5 +40,6 @@ export const createBrowserServices = (apiUrl: string): Omit<Services, 'billing'>
             async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
         ),
         links: { copyLink, shareLink: copyLink },
+        setNativeAppearance: () => undefined,
     };
 };

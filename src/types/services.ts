@@ -1,5 +1,6 @@
 import type { Billing } from './billing';
 import type { LookupPage, LookupQuery } from './lookup';
+import type { Appearance } from './settings';
 
 export type Unsubscribe = () => void;
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -108,6 +109,8 @@ export interface Services {
     online: SystemFlag;
     foreground: SystemFlag;
     locale: DeviceLocale;
+    /** Sets the color scheme of the system's pickers, dialogs and share sheet in this app. */
+    setNativeAppearance(appearance: Appearance): void;
     /** Returns milliseconds since the Unix epoch. */
     getCurrentTime(): number;
     /** Returns a nanoid: 21 URL-safe characters from a secure random source. */

@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { randomBytes } from 'node:crypto';
+import { Appearance } from 'react-native';
 
 import { App } from '../../App';
 import { createPhoneServices } from '../../src/services/platform/phoneServices';
@@ -66,6 +67,16 @@ it("shows the store's price on the Unlock screen", async () => {
     await pressText('0 / 100');
 
     expect(await screen.findByText('Buy for $9.99')).toBeOnTheScreen();
+});
+
+it("applies the chosen appearance to the system's pickers", async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await render(<App services={createServices()} />);
+
+    await pressButton('Settings');
+    await pressText('Dark');
+
+    expect(setColorScheme.mock.calls).toEqual([['auto'], ['dark']]);
 });
 
 it('stores a cover under its file name only', async () => {

@@ -47,6 +47,7 @@ export const createTestServices = (overrides: Partial<TestServices> = {}): TestS
         online: createFakeFlag(true),
         foreground: createFakeFlag(true),
         locale: { languageTag: 'en-US', decimalSeparator: '.', currency: 'USD' },
+        setNativeAppearance: () => undefined,
         getCurrentTime: () => Date.now(),
         createId: () => nanoid(),
         hashBytes: async (bytes) => createHash('sha256').update(bytes).digest('hex'),

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { Appearance } from 'react-native';
 
 import type { Services } from '../../types/services';
 import { createCoverFileService } from './coverFileService';
@@ -17,4 +18,6 @@ export const createPhoneServices = (apiUrl: string): Services => ({
     photos: createPhotoService((uri) => new File(uri).bytes()),
     links: createLinkService(),
     billing: createStoreBilling(),
+    setNativeAppearance: (appearance) =>
+        Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
 });

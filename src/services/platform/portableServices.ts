@@ -15,7 +15,13 @@ const ID_LENGTH = 21;
 
 type PortableServices = Omit<
     Services,
-    'secretStorage' | 'coverFiles' | 'documents' | 'photos' | 'links' | 'billing'
+    | 'secretStorage'
+    | 'coverFiles'
+    | 'documents'
+    | 'photos'
+    | 'links'
+    | 'billing'
+    | 'setNativeAppearance'
 >;
 
 const getDeviceLocale = (): DeviceLocale => {
