@@ -28,7 +28,7 @@ const releaseZone = {
 const message = 'Hermes does not implement this on every platform.';
 
 module.exports = defineConfig([
-    globalIgnores(['build', 'server', 'android', 'ios', '**/.expo', '**/*.generated.ts']),
+    globalIgnores(['build', 'server/.venv', 'android', 'ios', '**/.expo', '**/*.generated.ts']),
     expoConfig,
     {
         files: ['**/*.{ts,tsx}'],

@@ -33,7 +33,11 @@ const childProcesses = [
         stdio: ['ignore', 'inherit', 'inherit'],
     }),
     // Expo gets the terminal's input for its keyboard commands.
-    spawn('expo', ['start', '--dev-client', ...expoArguments, 'dev'], { stdio: 'inherit' }),
+    spawn('expo', ['start', '--dev-client', ...expoArguments, 'dev'], {
+        stdio: 'inherit',
+        // The root tsconfig.json covers dev/, so Expo must not create another.
+        env: { ...process.env, EXPO_NO_TYPESCRIPT_SETUP: '1' },
+    }),
 ];
 
 const stopChildProcesses = (): void => childProcesses.forEach((child) => child.kill());
