@@ -11,7 +11,7 @@ interface StartupErrorScreenProps {
 export const StartupErrorScreen = ({ error, onRetry }: StartupErrorScreenProps): ReactElement => (
     <Screen>
         <StateView
-            icon="alert-circle-outline"
+            icon="warning-outline"
             title="Couldn't open your albums"
             message="Nothing was deleted. Check that your phone has free space and that Gatefold is up to date, then try again."
         >

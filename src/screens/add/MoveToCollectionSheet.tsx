@@ -81,7 +81,7 @@ const PurchaseForm = ({ album, onDirtyChange, onSubmit }: PurchaseFormProps): Re
                 value={storeText}
                 onSelect={(store) => setValue('purchaseStore', store, { shouldDirty: true })}
             />
-            <FieldRow>
+            <FieldRow hasShortValues>
                 {GRADE_FIELDS.map(({ name, label }) => (
                     <Controller
                         key={name}

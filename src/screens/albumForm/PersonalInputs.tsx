@@ -38,41 +38,30 @@ const GradeInput = ({
     />
 );
 
-const PriceInputs = ({ isWish }: { isWish: boolean }): ReactElement => (
-    <>
-        {isWish && <AlbumInput name="maxPrice" label="Maximum price" inputMode="decimal" />}
-        <View style={styles.priceRow}>
-            <AlbumInput
-                name="purchasePrice"
-                label="Price"
-                inputMode="decimal"
-                style={styles.priceCell}
-            />
-            <AlbumInput
-                name="currency"
-                label="Currency"
-                autoCapitalize="characters"
-                autoCorrect={false}
-                selectTextOnFocus
-                style={styles.priceCell}
-            />
-        </View>
-    </>
+const PriceInput = (): ReactElement => (
+    <AlbumInput name="purchasePrice" label="Price" inputMode="decimal" />
 );
 
-/** The personal fields that Settings shows. A hidden field keeps its value. */
-export const PersonalInputs = (): ReactElement | null => {
+/** A price input with the album's currency beside it. */
+const CurrencyRow = ({ children }: { children: ReactElement }): ReactElement => (
+    <FieldRow hasShortValues>
+        {children}
+        <AlbumInput
+            name="currency"
+            label="Currency"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            selectTextOnFocus
+        />
+    </FieldRow>
+);
+
+/** The date, store, grades and location of an owned copy. */
+const CopyInputs = (): ReactElement => {
     const { control } = useAlbumFormContext();
-    const isWish = useWatch({ control, name: 'list' }) === 'wishlist';
     const visibleFields = useSettingsStore((state) => state.visibleFields);
-    if (!Object.values(visibleFields).includes(true)) {
-        return null;
-    }
     return (
         <>
-            <SectionLabel title={isWish ? 'Your wish' : 'Your copy'} />
-            {visibleFields.rating && <RatingInput />}
-            {visibleFields.price && <PriceInputs isWish={isWish} />}
             <FieldRow>
                 {visibleFields.purchaseDate && (
                     <Controller
@@ -93,7 +82,7 @@ export const PersonalInputs = (): ReactElement | null => {
             </FieldRow>
             {visibleFields.store && <AlbumSuggestions name="purchaseStore" />}
             {visibleFields.grades && (
-                <FieldRow>
+                <FieldRow hasShortValues>
                     <GradeInput name="mediaGrade" label="Media grade" />
                     <GradeInput name="sleeveGrade" label="Sleeve grade" />
                 </FieldRow>
@@ -104,7 +93,49 @@ export const PersonalInputs = (): ReactElement | null => {
                     <AlbumSuggestions name="storageLocation" />
                 </>
             )}
-            {visibleFields.notes && <AlbumInput name="notes" label="Notes" multiline />}
+        </>
+    );
+};
+
+/** The personal fields that Settings shows. A hidden field keeps its value. */
+export const PersonalInputs = (): ReactElement => {
+    const isWish =
+        useWatch({ control: useAlbumFormContext().control, name: 'list' }) === 'wishlist';
+    const { rating, notes, price, ...copyFields } = useSettingsStore(
+        (state) => state.visibleFields,
+    );
+    const hasWishFields = rating || notes || price;
+    const hasCopyFields = price || Object.values(copyFields).includes(true);
+    const notesInput = notes && <AlbumInput name="notes" label="Notes" multiline />;
+
+    if (isWish) {
+        return (
+            <>
+                {hasWishFields && <SectionLabel title="Your wish" />}
+                {rating && <RatingInput />}
+                {price && (
+                    <CurrencyRow>
+                        <AlbumInput name="maxPrice" label="Maximum price" inputMode="decimal" />
+                    </CurrencyRow>
+                )}
+                {notesInput}
+                {hasCopyFields && <SectionLabel title="Once you own it" />}
+                {price && <PriceInput />}
+                <CopyInputs />
+            </>
+        );
+    }
+    return (
+        <>
+            {(hasWishFields || hasCopyFields) && <SectionLabel title="Your copy" />}
+            {rating && <RatingInput />}
+            {price && (
+                <CurrencyRow>
+                    <PriceInput />
+                </CurrencyRow>
+            )}
+            <CopyInputs />
+            {notesInput}
         </>
     );
 };
@@ -121,6 +152,4 @@ const styles = StyleSheet.create({
         paddingVertical: 6,
         borderRadius: RADIUS.field,
     },
-    priceRow: { flexDirection: 'row', gap: SPACING.md },
-    priceCell: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { MAX_TRACK_COUNT } from '../../utils/limits';
 import { swapWithNextTrack } from '../../utils/trackEditing';
 import { buildTrackRows } from '../../utils/trackRows';
 import { TrackListRow } from '../detail/TrackListRow';
-import { useListPadding } from '../detail/useListPadding';
+import { useListPadding } from '../shared/useListPadding';
 import { TrackSheet } from './TrackSheet';
 
 /** Keeps the error text and the suggestions below the focused field above the keyboard. */

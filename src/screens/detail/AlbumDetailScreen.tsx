@@ -4,11 +4,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-    Banner,
+    AppText,
     BottomBar,
     Button,
+    Card,
     CoverBackdrop,
     IconButton,
+    ListRow,
     Screen,
     ScreenHeader,
 } from '../../components';
@@ -20,13 +22,16 @@ import { FORMAT_LABELS, joinDetails } from '../../utils/labels';
 import { buildTrackRows } from '../../utils/trackRows';
 import { AlbumSyncBanner } from '../account/AlbumSyncBanner';
 import { MoveToCollectionSheet } from '../add/MoveToCollectionSheet';
+import { useListPadding } from '../shared/useListPadding';
 import { AlbumHero } from './AlbumHero';
 import { AlbumMenu } from './AlbumMenu';
 import { AlbumUnavailable } from './AlbumUnavailable';
 import { PersonalCard } from './PersonalCard';
 import { PressingCard } from './PressingCard';
 import { TrackListRow } from './TrackListRow';
-import { useListPadding } from './useListPadding';
+
+/** The scroll offset from which the header shows the title, which has left the view by then. */
+const HEADER_TITLE_OFFSET = 240;
 
 const AlbumOverview = ({ album, onEdit }: { album: Album; onEdit: () => void }): ReactElement => {
     const navigation = useNavigation();
@@ -49,21 +54,35 @@ const AlbumOverview = ({ album, onEdit }: { album: Album; onEdit: () => void }):
             />
             <AlbumSyncBanner album={album} />
             {album.tracks.length === 0 && (
-                <Banner
-                    icon="sparkles-outline"
-                    title="Find Details"
-                    message="Get the cover and track list"
-                    onPress={() => navigation.navigate('FindDetails', { albumId })}
-                />
+                <Card isPadded={false}>
+                    <ListRow
+                        icon="sparkles-outline"
+                        title="Find Details"
+                        subtitle="Get the cover and track list"
+                        onPress={() => navigation.navigate('FindDetails', { albumId })}
+                    />
+                </Card>
             )}
             <PersonalCard album={album} onEdit={onEdit} />
         </View>
     );
 };
 
+const HeaderTitle = ({ album }: { album: Album }): ReactElement => (
+    <View aria-hidden>
+        <AppText variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            {album.title}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            {album.artist}
+        </AppText>
+    </View>
+);
+
 const AlbumDetail = ({ album }: { album: Album }): ReactElement => {
     const navigation = useNavigation();
     const [openSheet, setOpenSheet] = useState<'menu' | 'move' | null>(null);
+    const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
     const trackRows = useMemo(() => buildTrackRows(album.tracks, album.format), [album]);
 
     const openEditor = (): void => navigation.navigate('EditAlbum', { albumId: album.id });
@@ -73,6 +92,7 @@ const AlbumDetail = ({ album }: { album: Album }): ReactElement => {
     return (
         <Screen backdrop={<CoverBackdrop album={album} />}>
             <ScreenHeader
+                center={hasHeaderTitle && <HeaderTitle album={album} />}
                 actions={
                     <>
                         <IconButton icon="create-outline" label="Edit" onPress={openEditor} />
@@ -91,6 +111,9 @@ const AlbumDetail = ({ album }: { album: Album }): ReactElement => {
                 ListFooterComponent={<PressingCard album={album} />}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={useListPadding()}
+                onScroll={({ nativeEvent }) =>
+                    setHasHeaderTitle(nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)
+                }
             />
             {album.list === 'wishlist' && (
                 <BottomBar>

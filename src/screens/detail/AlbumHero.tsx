@@ -2,11 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AlbumSleeve, AppPressable, AppText } from '../../components';
-import { SPACING } from '../../theme';
+import { SPACING, type TextVariant } from '../../theme';
 import type { AlbumFormat, CoverSource } from '../../types/album';
 
-/** A longer title gets a smaller type size. */
 const LONG_TITLE_LENGTH = 40;
+const VERY_LONG_TITLE_LENGTH = 90;
+
+const getTitleVariant = ({ length }: string): TextVariant => {
+    if (length > VERY_LONG_TITLE_LENGTH) {
+        return 'subheading';
+    }
+    return length > LONG_TITLE_LENGTH ? 'heading' : 'title';
+};
 
 interface AlbumHeroProps {
     album: CoverSource;
@@ -52,7 +59,7 @@ export const AlbumHero = ({
             )}
             <AppText
                 role="heading"
-                variant={album.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+                variant={getTitleVariant(album.title)}
                 isCentered
                 style={styles.title}
             >

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Screen, ScreenHeader, Skeleton, StateView } from '../../components';
 import { RADIUS, SPACING } from '../../theme';
+import { LoadErrorView } from '../shared/LoadErrorView';
 
 /** The loading, error and deleted states of a screen that shows one album. */
 export const AlbumUnavailable = ({ query }: { query: UseQueryResult<unknown> }): ReactElement => {
@@ -19,15 +20,7 @@ export const AlbumUnavailable = ({ query }: { query: UseQueryResult<unknown> }):
                     <Skeleton width={110} height={18} />
                 </View>
             )}
-            {query.isError && (
-                <StateView
-                    icon="alert-circle-outline"
-                    title="Couldn't open this album"
-                    message="It is still on your phone. Please try again."
-                >
-                    <Button label="Retry" icon="refresh" onPress={() => query.refetch()} />
-                </StateView>
-            )}
+            {query.isError && <LoadErrorView subject="this album" onRetry={query.refetch} />}
             {query.isSuccess && (
                 <StateView
                     icon="trash-outline"

@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, ListRow, StarRating } from '../../components';
+import { AppText, Card, Icon, type IconName, ListRow, StarRating } from '../../components';
 import { useSettingsStore } from '../../hooks/useSettingsStore';
 import { SPACING } from '../../theme';
 import type { Album } from '../../types/album';
 import { formatDate, formatGrades, joinDetails } from '../../utils/labels';
 import { formatPrice } from '../../utils/price';
+
+const IconLine = ({ icon, text }: { icon: IconName; text: string }): ReactElement => (
+    <View style={styles.iconLine}>
+        <Icon name={icon} size={15} color="textMuted" />
+        <AppText variant="secondary" color="textMuted" style={styles.lineText}>
+            {text}
+        </AppText>
+    </View>
+);
 
 interface PersonalCardProps {
     album: Album;
@@ -21,10 +30,8 @@ export const PersonalCard = ({ album, onEdit }: PersonalCardProps): ReactElement
     const hasRating = visibleFields.rating && album.rating !== null;
     const notes = visibleFields.notes && album.notes;
     const maxPrice = visibleFields.price && isWish && album.maxPrice;
-    const condition = joinDetails([
-        visibleFields.grades && formatGrades(album),
-        visibleFields.location && album.storageLocation,
-    ]);
+    const grades = visibleFields.grades && formatGrades(album);
+    const condition = joinDetails([grades, visibleFields.location && album.storageLocation]);
     const purchase = joinDetails([
         visibleFields.price &&
             album.purchasePrice &&
@@ -57,9 +64,12 @@ export const PersonalCard = ({ album, onEdit }: PersonalCardProps): ReactElement
             {(hasRating || !!condition) && (
                 <View style={styles.row}>
                     {hasRating && <StarRating value={album.rating} />}
-                    <AppText variant="secondary" color="textMuted" style={styles.condition}>
-                        {condition}
-                    </AppText>
+                    {!!condition && (
+                        <IconLine
+                            icon={grades ? 'ribbon-outline' : 'location-outline'}
+                            text={condition}
+                        />
+                    )}
                 </View>
             )}
             {!!maxPrice && (
@@ -71,11 +81,7 @@ export const PersonalCard = ({ album, onEdit }: PersonalCardProps): ReactElement
                 </View>
             )}
             {!!notes && <AppText selectable>{notes}</AppText>}
-            {!!purchase && (
-                <AppText variant="secondary" color="textMuted">
-                    {purchase}
-                </AppText>
-            )}
+            {!!purchase && <IconLine icon="receipt-outline" text={purchase} />}
         </Card>
     );
 };
@@ -89,5 +95,6 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         gap: SPACING.sm,
     },
-    condition: { flexShrink: 1 },
+    iconLine: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
+    lineText: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { SPACING } from '../../theme';
 import type { AlbumDraft } from '../../types/album';
 import { formatBarcode } from '../../utils/barcode';
 import { formatDate, LIST_LABELS } from '../../utils/labels';
-import { FactList } from './FactList';
+import { FactList } from '../shared/FactList';
 
 /** The release fields of a stored album, or of a draft, which has no `addedAt`. */
 export const PressingCard = ({ album }: { album: AlbumDraft }): ReactElement | null => {

@@ -52,7 +52,10 @@ export const TrackListRow = ({ row, onPress, actions }: TrackListRowProps): Reac
         <View>
             {!!groupTitle && (
                 <View style={styles.heading}>
-                    <SectionLabel title={groupTitle} detail={summary ?? undefined} />
+                    <SectionLabel
+                        title={groupTitle}
+                        detail={summary ? `Total: ${summary}` : undefined}
+                    />
                 </View>
             )}
             <View

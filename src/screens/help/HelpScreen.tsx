@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionSheet, Screen, ScreenHeader, useBottomInset } from '../../components';
+import { ActionSheet, Screen, ScreenHeader, StateView, useBottomInset } from '../../components';
 import { useDeliveryProblem, useSupportThread } from '../../hooks/useSupport';
 import { SIZES, SPACING } from '../../theme';
 import { DeliveryBanner } from './DeliveryBanner';
@@ -12,6 +12,7 @@ import { SupportChat } from './SupportChat';
 export const HelpScreen = (): ReactElement => {
     const { messages, syncThread, retryMessage, discardMessage } = useSupportThread();
     const problem = useDeliveryProblem();
+    const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
     const [options, setOptions] = useState({ isOpen: false, messageId: '' });
     // The view's position is relative to the top safe area. The keyboard covers the bottom one.
     const keyboardOffset = useSafeAreaInsets().top - useBottomInset() + SPACING.sm;
@@ -28,6 +29,15 @@ export const HelpScreen = (): ReactElement => {
                         <DeliveryBanner problem={problem} onRetry={syncThread} />
                     </View>
                 )}
+                {messages.length === 0 && !isKeyboardVisible && (
+                    <View style={styles.welcome}>
+                        <StateView
+                            icon="chatbubbles-outline"
+                            title="How can we help?"
+                            bottomInset={0}
+                        />
+                    </View>
+                )}
                 <SupportChat
                     messages={messages}
                     onRefusedMessagePress={(messageId) => setOptions({ isOpen: true, messageId })}
@@ -39,7 +49,7 @@ export const HelpScreen = (): ReactElement => {
                 onClose={() => setOptions({ ...options, isOpen: false })}
                 actions={[
                     {
-                        label: 'Try Again',
+                        label: 'Retry',
                         icon: 'refresh',
                         onPress: () => retryMessage(options.messageId),
                     },
@@ -57,5 +67,6 @@ export const HelpScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
     content: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
+    welcome: { flex: 0.8 },
     banner: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.xs },
 });

@@ -57,7 +57,7 @@ export const MessageComposer = (): ReactElement => {
             </View>
             <Sheet
                 isOpen={isPreviewOpen}
-                title="Diagnostic info"
+                title="Diagnostic Info"
                 onClose={() => setIsPreviewOpen(false)}
             >
                 <DiagnosticsPreview

@@ -32,7 +32,7 @@ export const LookupFailureView = ({
         title={FAILURE_TITLE}
         message={FAILURE_MESSAGES[getLookupFailure(error)]}
     >
-        <Button label="Retry" isLoading={isRetrying} onPress={onRetry} />
+        <Button label="Retry" icon="refresh" isLoading={isRetrying} onPress={onRetry} />
         {children}
     </StateView>
 );

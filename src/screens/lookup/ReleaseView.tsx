@@ -26,7 +26,7 @@ import { buildTrackRows } from '../../utils/trackRows';
 import { AlbumHero } from '../detail/AlbumHero';
 import { PressingCard } from '../detail/PressingCard';
 import { TrackListRow } from '../detail/TrackListRow';
-import { useListPadding } from '../detail/useListPadding';
+import { useListPadding } from '../shared/useListPadding';
 import { OwnershipBanners } from './OwnershipBanners';
 
 /** The cover's share of the window height, which leaves the first tracks in view. */

@@ -21,7 +21,7 @@ const TEXTS = {
     failed: {
         title: "The camera didn't start",
         message: 'Another app may be using it. Try again, or type the digits.',
-        action: 'Try Again',
+        action: 'Retry',
     },
 };
 

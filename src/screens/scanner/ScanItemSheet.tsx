@@ -56,7 +56,9 @@ const ScanItemOptions = ({ item, onClose }: ScanItemOptionsProps): ReactElement 
         <>
             <AppText color="textMuted">{SCAN_STATUSES[status].explanation}</AppText>
             {status === 'unmatched' && <Button icon="search" label="Search" onPress={openSearch} />}
-            {status === 'unreachable' && <Button label="Retry" onPress={retryLookups} />}
+            {status === 'unreachable' && (
+                <Button label="Retry" icon="refresh" onPress={retryLookups} />
+            )}
             <Button
                 variant="secondary"
                 icon="create-outline"

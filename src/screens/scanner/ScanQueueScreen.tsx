@@ -18,7 +18,7 @@ import { useScanQueueEditing } from '../../hooks/add/useScanQueueEditing';
 import { SPACING } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { getSharedList, summarizeScanQueue } from '../../utils/scanQueue';
-import { useListPadding } from '../detail/useListPadding';
+import { useListPadding } from '../shared/useListPadding';
 import { AddQueueButton } from './AddQueueButton';
 import { ScanItemRow } from './ScanItemRow';
 import { ScanItemSheet } from './ScanItemSheet';

@@ -5,7 +5,7 @@ import type { Album } from '../../types/album';
 import type { LookupResult } from '../../types/lookup';
 import { joinDetails } from '../../utils/labels';
 import { describeMissingDetails, selectMissingDetails } from '../../utils/missingDetails';
-import { FactList } from '../detail/FactList';
+import { FactList } from '../shared/FactList';
 
 interface FillDetailsSheetProps {
     album: Album;
@@ -25,7 +25,7 @@ export const FillDetailsSheet = ({
 }: FillDetailsSheetProps): ReactElement => {
     const details = describeMissingDetails(album, selectMissingDetails(album, release));
     return (
-        <Sheet isOpen={isOpen} title="Use This Release?" onClose={onClose}>
+        <Sheet isOpen={isOpen} title="Use this release?" onClose={onClose}>
             <AlbumRow
                 album={release}
                 format={release.format ?? album.format}

@@ -33,10 +33,8 @@ export const SearchResultRow = ({ release, note, onPress }: SearchResultRowProps
     const matches = useReleaseMatches(draft) ?? [];
     const ownership = getOwnership(draft, note === undefined ? matches : []);
     const { ownedCopy, otherCopies } = ownership;
-    const shownNote =
-        !ownedCopy && otherCopies.length > 0
-            ? getOtherCopiesTitle(draft.format, otherCopies)
-            : note;
+    const hasOtherCopy = !ownedCopy && otherCopies.length > 0;
+    const shownNote = hasOtherCopy ? getOtherCopiesTitle(draft.format, otherCopies) : note;
     return (
         <AlbumRow
             album={release}
@@ -55,7 +53,11 @@ export const SearchResultRow = ({ release, note, onPress }: SearchResultRowProps
                 ])}
             </AppText>
             {!!shownNote && (
-                <AppText variant="caption" numberOfLines={1}>
+                <AppText
+                    variant="caption"
+                    color={hasOtherCopy ? 'success' : 'accent'}
+                    numberOfLines={1}
+                >
                     {shownNote}
                 </AppText>
             )}

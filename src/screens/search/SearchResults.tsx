@@ -9,13 +9,13 @@ import { SPACING } from '../../theme';
 import type { AlbumFormat } from '../../types/album';
 import type { LookupResult } from '../../types/lookup';
 import type { SearchTerms } from '../../utils/searchTerms';
-import { useListPadding } from '../detail/useListPadding';
 import {
     FAILURE_TITLE,
     LookupFailureView,
     NO_MATCH_TITLE,
     OFFLINE_TITLE,
 } from '../lookup/LookupFailureView';
+import { useListPadding } from '../shared/useListPadding';
 
 export const SearchOfflineView = ({ children }: { children: ReactNode }): ReactElement => (
     <StateView

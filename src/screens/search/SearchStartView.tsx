@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, ListRow, RowGroup, SectionLabel, StateView } from '../../components';
 import { formatSearchTerms, MIN_SEARCH_LENGTH, type SearchTerms } from '../../utils/searchTerms';
-import { useListPadding } from '../detail/useListPadding';
+import { useListPadding } from '../shared/useListPadding';
 
 interface SearchStartViewProps {
     recentSearches: SearchTerms[];

@@ -12,7 +12,7 @@ const FIELD_ROWS: { field: PersonalFieldGroup; title: string; icon: IconName }[]
     { field: 'purchaseDate', title: 'Purchase date', icon: 'calendar-outline' },
     { field: 'store', title: 'Store', icon: 'storefront-outline' },
     { field: 'grades', title: 'Condition', icon: 'ribbon-outline' },
-    { field: 'location', title: 'Location', icon: 'library-outline' },
+    { field: 'location', title: 'Location', icon: 'location-outline' },
 ];
 
 export const PersonalFieldsSection = (): ReactElement => {

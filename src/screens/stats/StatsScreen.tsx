@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { useCollectionStats } from '../../hooks/useStats';
 import { RADIUS } from '../../theme';
+import { LoadErrorView } from '../shared/LoadErrorView';
 import { StatsCards } from './StatsCards';
 
 const SKELETON_HEIGHTS = [76, 198, 134, 158];
@@ -28,14 +29,7 @@ export const StatsScreen = (): ReactElement => {
     const renderContent = (): ReactElement => {
         if (isError) {
             return (
-                <StateView
-                    icon="alert-circle-outline"
-                    title="Couldn't load your stats"
-                    message="Your albums are safe. Please try again."
-                    bottomInset={bottomInset}
-                >
-                    <Button label="Retry" icon="refresh" onPress={refetch} />
-                </StateView>
+                <LoadErrorView subject="your stats" onRetry={refetch} bottomInset={bottomInset} />
             );
         }
         if (stats?.albumCount === 0) {

@@ -6,7 +6,7 @@ import { SPACING } from '../../theme';
 import { DATE_ORDERS, type DateOrder } from '../../types/csvImport';
 import { parseDate } from '../../utils/csv/dateValues';
 import { formatDate } from '../../utils/labels';
-import { TransferCard } from './TransferCard';
+import { ActionCard } from '../shared/ActionCard';
 
 interface DateOrderCardProps {
     ambiguousDate: string;
@@ -26,7 +26,7 @@ export const DateOrderCard = ({
 }: DateOrderCardProps): ReactElement => {
     const question = `Which date is ${ambiguousDate}?`;
     return (
-        <TransferCard
+        <ActionCard
             icon="calendar-outline"
             title={question}
             subtitle="Choose one to import. It applies to the whole file."
@@ -46,7 +46,7 @@ export const DateOrderCard = ({
                     );
                 })}
             </View>
-        </TransferCard>
+        </ActionCard>
     );
 };
 

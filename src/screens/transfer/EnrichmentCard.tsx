@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { AppText, IconButton, ProgressBar } from '../../components';
 import { useEnrichment } from '../../hooks/transfer/useEnrichment';
 import { formatProgress, getProgressFraction } from '../../utils/transferProgress';
+import { ActionCard } from '../shared/ActionCard';
 import { ENRICHMENT_STATUS_VIEWS } from './enrichmentStatusViews';
-import { TransferCard } from './TransferCard';
 
 export const EnrichmentCard = (): ReactElement | null => {
     const enrichment = useEnrichment();
@@ -14,7 +14,7 @@ export const EnrichmentCard = (): ReactElement | null => {
     }
     if (status === 'finished') {
         return (
-            <TransferCard
+            <ActionCard
                 icon={matchedCount > 0 ? 'checkmark' : 'search-outline'}
                 tone={matchedCount > 0 ? 'success' : 'neutral'}
                 title={`Found details for ${formatProgress({ completedCount: matchedCount, totalCount })}`}
@@ -28,7 +28,7 @@ export const EnrichmentCard = (): ReactElement | null => {
     }
     const { icon, title, hint } = ENRICHMENT_STATUS_VIEWS[status];
     return (
-        <TransferCard
+        <ActionCard
             icon={icon}
             title={title}
             subtitle={`${formatProgress(enrichment)} checked`}
@@ -44,6 +44,6 @@ export const EnrichmentCard = (): ReactElement | null => {
             <AppText variant="secondary" color="textMuted">
                 {hint}
             </AppText>
-        </TransferCard>
+        </ActionCard>
     );
 };

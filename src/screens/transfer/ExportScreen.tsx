@@ -15,7 +15,7 @@ import { useExport, useExportSummary } from '../../hooks/transfer/useExport';
 import type { ExportKind } from '../../types/transfer';
 import { formatCount } from '../../utils/labels';
 import { getProgressFraction } from '../../utils/transferProgress';
-import { TransferCard } from './TransferCard';
+import { ActionCard } from '../shared/ActionCard';
 import { TransferHero } from './TransferHero';
 
 interface ExportOption {
@@ -70,7 +70,7 @@ const ExportContent = (): ReactElement => {
                 <Banner tone="danger" title="Couldn't export" message={errorMessage} />
             )}
             {EXPORT_OPTIONS.map(({ kind, buttonLabel, ...cardProps }) => (
-                <TransferCard key={kind} {...cardProps}>
+                <ActionCard key={kind} {...cardProps}>
                     <Button
                         label={buttonLabel}
                         icon="share-outline"
@@ -85,7 +85,7 @@ const ExportContent = (): ReactElement => {
                             progress={getProgressFraction(progress)}
                         />
                     )}
-                </TransferCard>
+                </ActionCard>
             ))}
         </ScreenBody>
     );

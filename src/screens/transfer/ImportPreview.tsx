@@ -9,15 +9,14 @@ import {
     RowGroup,
     ScreenBody,
     SectionLabel,
-    StateView,
 } from '../../components';
 import type { ImportFlow } from '../../hooks/transfer/useImportFlow';
 import { useImportPlan } from '../../hooks/transfer/useImportPlan';
 import { SPACING } from '../../theme';
 import type { ImportContent, TransferProgress } from '../../types/transfer';
-import { getErrorMessage } from '../../utils/errors';
 import { FORMAT_LABELS, formatCount, joinDetails } from '../../utils/labels';
 import { FREE_ALBUM_LIMIT } from '../../utils/limits';
+import { LoadErrorView } from '../shared/LoadErrorView';
 import { ImportActions } from './ImportActions';
 import { ImportCounts } from './ImportCounts';
 import { ImportProgressView } from './ImportProgressView';
@@ -49,21 +48,13 @@ export const ImportPreview = ({
     choices,
     children,
 }: ImportPreviewProps): ReactElement => {
-    const { data: plan, error, refetch } = useImportPlan(content);
+    const { data: plan, isError, refetch } = useImportPlan(content);
 
     if (progress) {
         return <ImportProgressView progress={progress} />;
     }
-    if (error) {
-        return (
-            <StateView
-                icon="warning-outline"
-                title="Couldn't check your albums"
-                message={getErrorMessage(error)}
-            >
-                <Button label="Retry" onPress={refetch} />
-            </StateView>
-        );
+    if (isError) {
+        return <LoadErrorView onRetry={refetch} />;
     }
     if (!plan) {
         return <ImportSkeleton />;

@@ -9,8 +9,8 @@ import { SPACING } from '../../theme';
 import type { ImportContent, ImportResult } from '../../types/transfer';
 import { formatCount, LIST_LABELS } from '../../utils/labels';
 import { FREE_ALBUM_LIMIT } from '../../utils/limits';
+import { ActionCard } from '../shared/ActionCard';
 import { EnrichmentCard } from './EnrichmentCard';
-import { TransferCard } from './TransferCard';
 import { TransferHero } from './TransferHero';
 
 interface ImportResultViewProps {
@@ -52,7 +52,7 @@ export const ImportResultView = ({
                     message={`From ${result.fileName}`}
                 />
                 {result.remainingCount > 0 && (
-                    <TransferCard
+                    <ActionCard
                         icon="lock-closed-outline"
                         title={`${formatCount(result.remainingCount, 'album')} didn't fit`}
                         subtitle={`The free version holds ${FREE_ALBUM_LIMIT}.`}
@@ -63,7 +63,7 @@ export const ImportResultView = ({
                             variant="secondary"
                             onPress={() => flow.unlockAndImport(content)}
                         />
-                    </TransferCard>
+                    </ActionCard>
                 )}
                 {content.kind === 'csv' && <EnrichmentCard />}
             </ScreenBody>

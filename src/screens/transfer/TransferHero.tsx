@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AlbumCover, AlbumSleeve, AppText } from '../../components';
-import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import { AlbumCover, AlbumSleeve } from '../../components';
+import { createThemedStyles, RADIUS } from '../../theme';
 import type { AlbumFormat, CoverSource } from '../../types/album';
+import { Hero, type HeroText } from '../shared/Hero';
 
 type HeroAlbum = CoverSource & { format: AlbumFormat };
 
-interface TransferHeroProps {
-    title: string;
-    message: string;
+interface TransferHeroProps extends HeroText {
     albums?: HeroAlbum[];
 }
 
@@ -29,42 +28,27 @@ export const TransferHero = ({ title, message, albums = [] }: TransferHeroProps)
     const size = Math.min(MAX_COVER_SIZE, Math.round(useWindowDimensions().height / 7.5));
     const [lastAlbum, ...otherAlbums] = albums.length > 0 ? albums : DECORATIVE_ALBUMS;
     return (
-        <View style={styles.hero}>
-            <View aria-hidden style={styles.sleeves}>
-                {otherAlbums.map((album, index) => {
-                    const coverSize = size * (1 - 0.11 * (otherAlbums.length - index));
-                    return (
-                        <View
-                            key={index}
-                            style={[styles.cover, { marginRight: size * 0.3 - coverSize }]}
-                        >
-                            <AlbumCover album={album} size={coverSize} radius={RADIUS.tile} />
-                        </View>
-                    );
-                })}
-                {lastAlbum && (
-                    <AlbumSleeve album={lastAlbum} format={lastAlbum.format} size={size} isHero />
-                )}
-            </View>
-            <AppText role="heading" variant="heading" isCentered>
-                {title}
-            </AppText>
-            <AppText color="textMuted" isCentered>
-                {message}
-            </AppText>
-        </View>
+        <Hero title={title} message={message}>
+            {otherAlbums.map((album, index) => {
+                const coverSize = size * (1 - 0.11 * (otherAlbums.length - index));
+                return (
+                    <View
+                        key={index}
+                        style={[styles.cover, { marginRight: size * 0.3 - coverSize }]}
+                    >
+                        <AlbumCover album={album} size={coverSize} radius={RADIUS.tile} />
+                    </View>
+                );
+            })}
+            {lastAlbum && (
+                <AlbumSleeve album={lastAlbum} format={lastAlbum.format} size={size} isHero />
+            )}
+        </Hero>
     );
 };
 
 const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({
-        hero: { gap: SPACING.xs, padding: SPACING.sm },
-        sleeves: {
-            flexDirection: 'row',
-            alignItems: 'center',
-            alignSelf: 'center',
-            marginBottom: SPACING.lg,
-        },
         cover: { borderRadius: RADIUS.tile, boxShadow: `0 6px 16px ${colors.shadow}` },
     }),
 );

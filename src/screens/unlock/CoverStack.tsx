@@ -22,7 +22,7 @@ export const CoverStack = ({ size, hasCheckmark }: CoverStackProps): ReactElemen
     const styles = useStyles();
     const covers = useFeaturedCovers(COVER_LAYOUTS.length);
     return (
-        <View aria-hidden style={[styles.stack, { width: size, height: size }]}>
+        <View style={[styles.stack, { width: size, height: size }]}>
             {covers &&
                 COVER_LAYOUTS.map(({ coverIndex, offset, rotate, scale }) => (
                     <View
@@ -58,7 +58,7 @@ export const CoverStack = ({ size, hasCheckmark }: CoverStackProps): ReactElemen
 
 const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({
-        stack: { alignSelf: 'center', alignItems: 'center', marginBottom: SPACING.lg },
+        stack: { alignItems: 'center', marginBottom: SPACING.xs },
         cover: { position: 'absolute', boxShadow: `0 10px 28px ${colors.shadow}` },
         checkmark: {
             position: 'absolute',

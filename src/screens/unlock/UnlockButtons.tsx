@@ -18,7 +18,7 @@ export const UnlockButtons = ({
     if (state === 'verifying' || state === 'unverified') {
         return (
             <Button
-                label={state === 'verifying' ? 'Confirming Purchase…' : 'Try Again'}
+                label={state === 'verifying' ? 'Confirming Purchase…' : 'Retry'}
                 isLoading={state === 'verifying'}
                 onPress={() => startAction('verify')}
             />
@@ -35,7 +35,7 @@ export const UnlockButtons = ({
                 />
             ) : (
                 <Button
-                    label={isPriceLoading ? 'Loading Price…' : 'Try Again'}
+                    label={isPriceLoading ? 'Loading Price…' : 'Retry'}
                     isLoading={isPriceLoading}
                     onPress={reloadPrice}
                 />

@@ -1,28 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import {
-    AppText,
-    BottomBar,
-    ListRow,
-    RowGroup,
-    Screen,
-    ScreenBody,
-    ScreenHeader,
-} from '../../components';
+import { BottomBar, ListRow, RowGroup, Screen, ScreenBody, ScreenHeader } from '../../components';
 import { useAlbumCounts } from '../../hooks/useAlbumQuery';
 import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
 import { useSessionStore } from '../../hooks/useSessionStore';
 import { SPACING } from '../../theme';
 import type { AlbumCounts } from '../../types/album';
 import { FREE_ALBUM_LIMIT } from '../../utils/limits';
+import { Hero } from '../shared/Hero';
+import { useIsCompactWindow } from '../shared/useIsCompactWindow';
 import { CoverStack } from './CoverStack';
 import { UnlockButtons } from './UnlockButtons';
 import { UnlockNotice } from './UnlockNotice';
 
 /** With larger text, a fixed footer would leave no room for the content. */
 const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
-const COMPACT_WINDOW_HEIGHT = 760;
 
 const describeLimit = (counts?: AlbumCounts): string => {
     const albumCount = counts ? counts.collection + counts.wishlist : 0;
@@ -34,8 +27,8 @@ export const UnlockScreen = (): ReactElement => {
     const flow = usePurchaseFlow();
     const { data: counts } = useAlbumCounts();
     const isAccountUnlocked = useSessionStore((state) => state.account?.unlocked);
-    const { height, fontScale } = useWindowDimensions();
-    const isCompact = height < COMPACT_WINDOW_HEIGHT;
+    const { fontScale } = useWindowDimensions();
+    const isCompact = useIsCompactWindow();
     const isFooterFixed = fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
     const isUnlocked = flow.state === 'unlocked';
     const footer = (
@@ -51,22 +44,16 @@ export const UnlockScreen = (): ReactElement => {
                 bottomInset={isFooterFixed ? SPACING.lg : undefined}
                 contentContainerStyle={styles.content}
             >
-                <CoverStack size={isCompact ? 96 : 136} hasCheckmark={isUnlocked} />
-                <View style={styles.introduction}>
-                    <AppText
-                        role="heading"
-                        aria-live="polite"
-                        variant={isCompact ? 'heading' : 'title'}
-                        isCentered
-                    >
-                        {isUnlocked ? 'Gatefold is unlocked' : 'Room for every album'}
-                    </AppText>
-                    <AppText color="textMuted" isCentered>
-                        {isUnlocked
+                <Hero
+                    title={isUnlocked ? 'Gatefold is unlocked' : 'Room for every album'}
+                    message={
+                        isUnlocked
                             ? 'Thank you. Add as many albums as you like.'
-                            : describeLimit(counts)}
-                    </AppText>
-                </View>
+                            : describeLimit(counts)
+                    }
+                >
+                    <CoverStack size={isCompact ? 96 : 136} hasCheckmark={isUnlocked} />
+                </Hero>
                 <RowGroup>
                     <ListRow
                         icon="infinite"
@@ -93,5 +80,4 @@ export const UnlockScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
     content: { justifyContent: 'center' },
-    introduction: { gap: SPACING.sm, marginBottom: SPACING.xs },
 });

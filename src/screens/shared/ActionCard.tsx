@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Card, ListRow } from '../../components';
 import { createThemedStyles, SPACING } from '../../theme';
 
-interface TransferCardProps extends ComponentProps<typeof ListRow> {
+interface ActionCardProps extends ComponentProps<typeof ListRow> {
     isHighlighted?: boolean;
     children?: ReactNode;
 }
 
 /** A card with a row as its heading and controls below it. */
-export const TransferCard = ({
+export const ActionCard = ({
     isHighlighted = false,
     children,
     ...rowProps
-}: TransferCardProps): ReactElement => {
+}: ActionCardProps): ReactElement => {
     const styles = useStyles();
     return (
         <Card isPadded={false} style={isHighlighted && styles.highlighted}>
