@@ -66,7 +66,7 @@ export const PersonalCard = ({ album, onEdit }: PersonalCardProps): ReactElement
                     {hasRating && <StarRating value={album.rating} />}
                     {!!condition && (
                         <IconLine
-                            icon={grades ? 'ribbon-outline' : 'location-outline'}
+                            icon={grades ? 'disc-outline' : 'location-outline'}
                             text={condition}
                         />
                     )}
@@ -81,7 +81,7 @@ export const PersonalCard = ({ album, onEdit }: PersonalCardProps): ReactElement
                 </View>
             )}
             {!!notes && <AppText selectable>{notes}</AppText>}
-            {!!purchase && <IconLine icon="receipt-outline" text={purchase} />}
+            {!!purchase && <IconLine icon="pricetag-outline" text={purchase} />}
         </Card>
     );
 };

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button, StateView } from '../../components';
+import { Button, type IconName, StateView } from '../../components';
 import type { LookupFailure } from '../../types/scanQueue';
 import { getLookupFailure } from '../../utils/lookupFailure';
 
@@ -8,9 +8,12 @@ export const OFFLINE_TITLE = 'Needs internet to fetch details';
 export const FAILURE_TITLE = "Couldn't reach the music database";
 export const NO_MATCH_TITLE = 'No match found';
 
-const FAILURE_MESSAGES: Record<LookupFailure, string> = {
-    unreachable: 'Check your connection and try again.',
-    rateLimited: "It's getting too many requests from your network. Try again in a minute.",
+const FAILURE_VIEWS: Record<LookupFailure, { icon: IconName; message: string }> = {
+    unreachable: { icon: 'warning-outline', message: 'Check your connection and try again.' },
+    rateLimited: {
+        icon: 'hourglass-outline',
+        message: "It's getting too many requests from your network. Try again in a minute.",
+    },
 };
 
 interface LookupFailureViewProps {
@@ -27,11 +30,7 @@ export const LookupFailureView = ({
     onRetry,
     children,
 }: LookupFailureViewProps): ReactElement => (
-    <StateView
-        icon="warning-outline"
-        title={FAILURE_TITLE}
-        message={FAILURE_MESSAGES[getLookupFailure(error)]}
-    >
+    <StateView title={FAILURE_TITLE} {...FAILURE_VIEWS[getLookupFailure(error)]}>
         <Button label="Retry" icon="refresh" isLoading={isRetrying} onPress={onRetry} />
         {children}
     </StateView>

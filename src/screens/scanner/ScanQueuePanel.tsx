@@ -61,7 +61,7 @@ export const ScanQueuePanel = ({ onOpenItem, onReview }: ScanQueuePanelProps): R
 
 const styles = StyleSheet.create({
     emptyPanel: { gap: SPACING.xs, paddingTop: SPACING.screen },
-    panel: { gap: SPACING.xs, paddingTop: SPACING.sm },
+    panel: { gap: SPACING.sm, paddingTop: SPACING.sm },
     heading: {
         flexDirection: 'row',
         alignItems: 'center',
