@@ -1,15 +1,21 @@
-import { expect, mergeTests, type Page, type Route } from '@playwright/test';
+import { mergeTests, type Page, type Route } from '@playwright/test';
 
 import { buildDraft } from '../../test/support/factories';
 import { BARCODES, getRadio, openScanner, openSearch, typeBarcode } from '../support/addFlow';
 import { getButton, getField, getText, openApp, restartApp } from '../support/app';
 import { test as cameraTest, denyCameraAccess } from '../support/camera';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
-import { saveScreenshot, test as screenshotTest } from '../support/screenshots';
+import { saveScreenshot, saveWhenVisible, test as screenshotTest } from '../support/screenshots';
 
 const test = mergeTests(cameraTest, screenshotTest);
 
 const LOOKUP_URL = /\/lookup\?/;
+
+const rejectAsRateLimited = (route: Route) =>
+    route.fulfill({
+        status: 429,
+        json: { error: { code: 'rate_limited', message: 'Too many requests.' } },
+    });
 
 const openAppWithAlbums = async (page: Page) =>
     openApp(page, [
@@ -29,11 +35,6 @@ const openAppWithAlbums = async (page: Page) =>
             purchaseStore: 'Corner Records',
         }),
     ]);
-
-const saveWhenVisible = async (page: Page, text: string | RegExp, name: string) => {
-    await expect(getText(page, text).first()).toBeVisible();
-    await saveScreenshot(page, name);
-};
 
 test('single scan', async ({ page }) => {
     await openAppWithAlbums(page);
@@ -81,6 +82,16 @@ test('camera failure', async ({ page }) => {
     await saveWhenVisible(page, "The camera didn't start", 'scanner-failed');
 });
 
+test('camera permission prompt', async ({ page, context }) => {
+    await context.clearPermissions();
+    await openApp(page);
+    await page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = () => new Promise(() => {});
+    });
+    await openScanner(page);
+    await saveWhenVisible(page, 'Allow camera access', 'scanner-undetermined');
+});
+
 test('lookup without a release', async ({ page, context }) => {
     await denyCameraAccess(page);
     await openAppWithAlbums(page);
@@ -96,6 +107,9 @@ test('lookup without a release', async ({ page, context }) => {
     await saveWhenVisible(page, 'On your Wish List', 'lookup-loading');
     await (await pendingRoute).abort();
     await saveWhenVisible(page, 'Retry', 'lookup-error');
+    await page.route(LOOKUP_URL, rejectAsRateLimited);
+    await getButton(page, 'Retry').click();
+    await saveWhenVisible(page, /too many requests/, 'lookup-rate-limited');
     await getButton(page, 'Back').click();
 
     await context.setOffline(true);
@@ -135,6 +149,21 @@ test('batch scan', async ({ page, camera, context }) => {
     await getButton(page, 'Done').click();
     await getButton(page, 'Remove All').click();
     await saveScreenshot(page, 'queue-empty');
+});
+
+test('batch scan with unfinished lookups', async ({ page }) => {
+    await openApp(page);
+    await openScanner(page);
+    await getRadio(page, 'Batch').click();
+    const pendingRoute = new Promise<Route>((resolve) => page.route(LOOKUP_URL, resolve));
+    await typeBarcode(page, BARCODES.okComputer);
+    await saveWhenVisible(page, 'Looking up…', 'queue-loading');
+
+    await page.route(LOOKUP_URL, (route) => route.abort());
+    await (await pendingRoute).abort();
+    await saveWhenVisible(page, "Couldn't reach the music database", 'queue-failed');
+    await getButton(page, /Couldn't reach/).click();
+    await saveScreenshot(page, 'queue-failed-options');
 });
 
 test('search', async ({ page, context }) => {

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { buildDraft } from '../../test/support/factories';
+import { buildDraft, buildTrack } from '../../test/support/factories';
 import { getButton, getField, getText, openApp } from '../support/app';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
-import { saveScreenshot, test } from '../support/screenshots';
+import { saveScreenshot, saveWhenVisible, test } from '../support/screenshots';
 
 const fetchOwnedAlbum = () =>
     fetchSampleAlbum(
@@ -51,6 +51,43 @@ test('album detail with unusual content', async ({ page }) => {
     await page.getByRole('tab', { name: 'Wish List' }).click();
     await getText(page, /^Guardians/).click();
     await saveScreenshot(page, 'detail-wish');
+    await getButton(page, 'Edit').click();
+    await getField(page, 'Store').scrollIntoViewIfNeeded();
+    await saveScreenshot(page, 'edit-wish');
+});
+
+test('box set of 1,000 tracks', async ({ page }) => {
+    const tracks = Array.from({ length: 1000 }, (_, index) =>
+        buildTrack({
+            disc: Math.floor(index / 20) + 1,
+            position: (index % 20) + 1,
+            title: `Cantata BWV ${Math.floor(index / 5) + 1}, Movement ${(index % 5) + 1}`,
+            lengthSec: index === 1 ? null : 120 + ((index * 37) % 200),
+        }),
+    );
+    const title = 'The Complete Cantatas';
+    await openApp(page, [buildDraft({ artist: 'Johann Sebastian Bach', title, tracks })]);
+    await getText(page, title).click();
+    await saveWhenVisible(page, 'Disc 1', 'detail-box-set');
+    await page.mouse.wheel(0, 30_000);
+    await saveWhenVisible(page, /^Disc \d\d$/, 'detail-box-set-scrolled');
+    await getButton(page, 'Edit').click();
+    await getField(page, 'Title').hover();
+    await page.mouse.wheel(0, 30_000);
+    await saveWhenVisible(page, /^Disc \d\d$/, 'edit-box-set');
+});
+
+test('manual entry', async ({ page }) => {
+    await openApp(page);
+    await getButton(page, 'Add Album').click();
+    await getButton(page, 'Enter Manually').click();
+    await saveWhenVisible(page, 'New Album', 'manual-empty');
+    await getButton(page, 'Save').click();
+    await saveScreenshot(page, 'manual-errors');
+    await getButton(page, 'Add Track').scrollIntoViewIfNeeded();
+    await saveScreenshot(page, 'manual-bottom');
+    await getButton(page, 'Add Track').click();
+    await saveScreenshot(page, 'manual-track');
 });
 
 test('album form', async ({ page }) => {

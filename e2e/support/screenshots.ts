@@ -1,5 +1,7 @@
 import { test as baseTest, type Page } from '@playwright/test';
 
+import { getText } from './app';
+
 /** Covers fade in and sheets settle after their elements appear. */
 const SETTLE_TIME_MS = 500;
 
@@ -23,5 +25,10 @@ export const test = baseTest.extend({
 export const saveScreenshot = async (page: Page, name: string) => {
     const directory = baseTest.info().project.name.replace('screenshots-', 'screenshots/');
     await page.waitForTimeout(SETTLE_TIME_MS);
-    await page.screenshot({ path: `${directory}/${name}.png` });
+    await page.screenshot({ path: `${directory}/${name}.png`, animations: 'disabled' });
+};
+
+export const saveWhenVisible = async (page: Page, text: string | RegExp, name: string) => {
+    await getText(page, text).first().waitFor();
+    await saveScreenshot(page, name);
 };
