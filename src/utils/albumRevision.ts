@@ -18,10 +18,33 @@ const identifyTracks = (
 export const isLiveAlbum = (album: Album): boolean =>
     !album.deleted && album.originalAlbumId === null;
 
+/** True for a deleted album whose content has been erased. */
+export const isPurgedAlbum = (album: Album): boolean => album.deleted && !album.title;
+
+/** Returns the index of `version` in the revision history of `album`, or -1. */
+export const findRevisionIndex = (album: Album, version: Album): number =>
+    album.revisionIds.findIndex((revisionId) => revisionId === version.revisionIds[0]);
+
+/** The server derives the same id, so a version is copied once whichever side detects the conflict. */
+export const createConflictCopy = (album: Album): Album => {
+    const id = `${album.id}~${album.revisionIds[0]}`;
+    return {
+        ...album,
+        id,
+        originalAlbumId: album.id,
+        tracks: album.tracks.map((track) => ({ ...track, albumId: id })),
+        syncState: 'pending',
+        syncError: null,
+        syncedRevisionId: null,
+    };
+};
+
 export const createAlbum = (draft: AlbumDraft, context: RevisionContext): Album => {
     const id = context.createId();
     const timestamp = new Date(context.currentTime).toISOString();
     return {
+        // A literal that starts with a spread is slower to extend, which matters in a bulk import.
+        syncError: null,
         ...draft,
         id,
         ownerId: context.ownerId,
@@ -32,7 +55,6 @@ export const createAlbum = (draft: AlbumDraft, context: RevisionContext): Album 
         revisionIds: [context.createId()],
         originalAlbumId: null,
         syncState: 'pending',
-        syncError: null,
         syncedRevisionId: null,
     };
 };

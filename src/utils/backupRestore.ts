@@ -1,11 +1,25 @@
 import type { Album, AlbumDraft } from '../types/album';
 import type { BackupAlbum } from '../types/transfer';
-import { reviseAlbum, type RevisionContext } from './albumRevision';
+import { listDifferences } from './albumComparison';
+import {
+    createConflictCopy,
+    findRevisionIndex,
+    isPurgedAlbum,
+    reviseAlbum,
+    type RevisionContext,
+} from './albumRevision';
+
+export interface Replacement {
+    storedAlbum: Album;
+    restoredAlbum: Album;
+    /** Holds `storedAlbum` if it has an edit that the backup lacks. */
+    conflictCopy: Album | null;
+}
 
 export interface RestorePlan {
     /** The albums that are absent from this device, or deleted on it. */
     additions: Album[];
-    replacements: { storedAlbum: Album; restoredAlbum: Album }[];
+    replacements: Replacement[];
 }
 
 export const getBackupAlbum = ({
@@ -21,6 +35,36 @@ export const getBackupAlbum = ({
 export const getAlbumContent = (album: Album): AlbumDraft => {
     const { id, updatedAt, revisionIds, ...content } = getBackupAlbum(album);
     return content;
+};
+
+/** Returns the live version that replaces `deletedAlbum`. */
+const reviveAlbum = (
+    deletedAlbum: Album,
+    restoredAlbum: Album,
+    context: RevisionContext,
+): Album => {
+    // Index 0 is the deletion, and index 1 is the version that was deleted.
+    const wasEditedSinceBackup = findRevisionIndex(deletedAlbum, restoredAlbum) > 1;
+    if (wasEditedSinceBackup && !isPurgedAlbum(deletedAlbum)) {
+        return { ...reviseAlbum(deletedAlbum, {}, context), deleted: false };
+    }
+    // Only a new revision outranks a later deletion that an account may hold.
+    const canAccountHoldDeletion =
+        context.ownerId !== null || deletedAlbum.syncedRevisionId !== null;
+    return canAccountHoldDeletion && deletedAlbum.updatedAt >= restoredAlbum.updatedAt
+        ? { ...reviseAlbum(deletedAlbum, getAlbumContent(restoredAlbum), context), deleted: false }
+        : restoredAlbum;
+};
+
+const planReplacement = (storedAlbum: Album, restoredAlbum: Album): Replacement => {
+    const hasConcurrentEdit =
+        findRevisionIndex(restoredAlbum, storedAlbum) === -1 &&
+        listDifferences(storedAlbum, restoredAlbum).length > 0;
+    return {
+        storedAlbum,
+        restoredAlbum,
+        conflictCopy: hasConcurrentEdit ? createConflictCopy(storedAlbum) : null,
+    };
 };
 
 /**
@@ -46,16 +90,12 @@ export const planRestore = (
             syncError: null,
             syncedRevisionId: storedAlbum?.syncedRevisionId ?? null,
         };
-        const isBackupNewer = backupAlbum.updatedAt > (storedAlbum?.updatedAt ?? '');
-        if (!storedAlbum || (storedAlbum.deleted && isBackupNewer)) {
+        if (!storedAlbum) {
             plan.additions.push(restoredAlbum);
         } else if (storedAlbum.deleted) {
-            // Only a new revision outranks the deletion. Until it is purged, the deleted row's
-            // content is at least as recent as the backup's.
-            const content = storedAlbum.title ? {} : getAlbumContent(restoredAlbum);
-            plan.additions.push({ ...reviseAlbum(storedAlbum, content, context), deleted: false });
-        } else if (isBackupNewer) {
-            plan.replacements.push({ storedAlbum, restoredAlbum });
+            plan.additions.push(reviveAlbum(storedAlbum, restoredAlbum, context));
+        } else if (backupAlbum.updatedAt > storedAlbum.updatedAt) {
+            plan.replacements.push(planReplacement(storedAlbum, restoredAlbum));
         }
     }
     return plan;

@@ -1,5 +1,7 @@
 import { createRuntime } from '../../src/store/runtime/runtime';
 import type { Services } from '../../src/types/services';
+import { createFakeFlag } from './fakePlatform';
+import { openNodeSqlite } from './nodeSqlite';
 import { createTestServices } from './testServices';
 
 const stopFunctions = new Map<Services, () => void>();
@@ -16,3 +18,9 @@ export const startRuntime = async (services: Services = createTestServices()) =>
     stopFunctions.set(services, runtime.start());
     return runtime;
 };
+
+/** Starts an app that runs no background lookups or downloads. */
+export const startOfflineRuntime = (connection = openNodeSqlite()) =>
+    startRuntime(
+        createTestServices({ online: createFakeFlag(false), openDatabase: async () => connection }),
+    );

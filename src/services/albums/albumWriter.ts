@@ -2,6 +2,7 @@ import type { Album, AlbumChanges, AlbumDraft } from '../../types/album';
 import {
     applyFormEdit,
     createAlbum,
+    isPurgedAlbum,
     reviseAlbum,
     type RevisionContext,
 } from '../../utils/albumRevision';
@@ -29,6 +30,8 @@ export interface AlbumWriter extends AlbumWrites {
     transaction: SqlExecutor;
     /** Stores the leading `albums` that fit the album limit. None of them may be live already. */
     insertWithinLimit(albums: Album[], onProgress?: ProgressListener): Promise<Album[]>;
+    /** Stores `albums` as they are. None of them may become live: see `insertWithinLimit`. */
+    storeAlbums(albums: Album[]): Promise<Album[]>;
 }
 
 interface AlbumWriterOptions {
@@ -68,9 +71,8 @@ export const createAlbumWriter = ({
         });
 
     const reviseDeletedFlag = async (albumIds: string[], deleted: boolean): Promise<Album[]> => {
-        // A purged album has no title and cannot be restored.
         const albums = await reviseStoredAlbums(albumIds, (album) =>
-            album.deleted !== deleted && album.title ? {} : null,
+            album.deleted !== deleted && !isPurgedAlbum(album) ? {} : null,
         );
         return albums.map((album) => ({ ...album, deleted }));
     };
@@ -78,6 +80,7 @@ export const createAlbumWriter = ({
     return {
         transaction,
         insertWithinLimit,
+        storeAlbums,
         addAlbums: (drafts, onProgress) =>
             insertWithinLimit(
                 drafts.map((draft) => createAlbum(draft, context)),

@@ -1,23 +1,29 @@
-import type { Album, AlbumDraft } from '../../types/album';
+import type { AlbumDraft } from '../../types/album';
 import type { Services } from '../../types/services';
 import type {
     BackupContent,
     ImportContent,
     ImportPlan,
     ImportResult,
-    ImportSummary,
     LastImport,
     TransferProgressListener,
 } from '../../types/transfer';
 import { createAlbum, type RevisionContext } from '../../utils/albumRevision';
-import { getAlbumContent, planRestore, type RestorePlan } from '../../utils/backupRestore';
+import { planRestore, type RestorePlan } from '../../utils/backupRestore';
 import { findNewAlbums } from '../../utils/csv/findNewAlbums';
-import { readAlbums, writeAlbums } from '../albums/albumRows';
+import { readAlbums } from '../albums/albumRows';
 import type { AlbumService } from '../albums/albumService';
 import type { CoverService } from '../covers/coverService';
 import type { Database, SqlExecutor } from '../database/database';
-import { defineStoredValue } from '../database/storedValue';
-import { dequeueAlbums, enqueueAlbums, resetFinishedRun } from './enrichmentQueue';
+import { enqueueAlbums } from './enrichmentQueue';
+import {
+    buildReplacedAlbum,
+    readUndoableImport,
+    storedImportRecord,
+    summarizeImport,
+    undoImport,
+    type ImportRecord,
+} from './importRecord';
 import { readLiveAlbumFields, readSampleAlbums } from './liveAlbums';
 
 export interface ImportOptions {
@@ -43,20 +49,6 @@ interface AlbumImporterOptions {
     /** Called after a commit that changed the enrichment queue. */
     onQueueChange(): Promise<void>;
 }
-
-/** What an undo needs. It commits together with the imported albums. */
-interface ImportRecord extends Pick<ImportSummary, 'fileName' | 'importedAt'> {
-    addedIds: string[];
-    replacedAlbums: { id: string; restoredUpdatedAt: string; previousContent: AlbumDraft }[];
-}
-
-const lastImport = defineStoredValue<ImportRecord>('lastImport');
-
-const summarizeImport = ({ addedIds, replacedAlbums, ...file }: ImportRecord): ImportSummary => ({
-    ...file,
-    addedCount: addedIds.length,
-    updatedCount: replacedAlbums.length,
-});
 
 export const createAlbumImporter = ({
     services,
@@ -128,9 +120,9 @@ export const createAlbumImporter = ({
                 await restoreCovers(content);
             }
             const slotCount = await albums.countAvailableSlots();
-            let updatedAlbums: Album[] = [];
 
-            const result = await albums.runWrite(async ({ transaction, insertWithinLimit }) => {
+            const result = await albums.runWrite(async (writer) => {
+                const { transaction, insertWithinLimit, storeAlbums } = writer;
                 // The plan is made again here, because sync may have written since the preview.
                 const { additions, replacements } = await planWrites(transaction, content);
                 const totalCount = Math.min(additions.length, slotCount);
@@ -138,41 +130,40 @@ export const createAlbumImporter = ({
                     onProgress?.({ completedCount, totalCount }),
                 );
                 const addedIds = addedAlbums.map(({ id }) => id);
-                updatedAlbums = replacements.map(({ restoredAlbum }) => restoredAlbum);
-                await writeAlbums(transaction, updatedAlbums);
+                await storeAlbums([
+                    ...replacements.flatMap(({ conflictCopy }) => conflictCopy ?? []),
+                    ...replacements.map(({ restoredAlbum }) => restoredAlbum),
+                ]);
                 if (content.kind === 'csv') {
                     await enqueueAlbums(transaction, addedIds);
                 }
 
-                const earlierPart = isContinuation ? await lastImport.read(transaction) : null;
+                const earlierPart = isContinuation
+                    ? await storedImportRecord.read(transaction)
+                    : null;
                 const record: ImportRecord = {
+                    kind: content.kind,
+                    ownerId: getOwnerId(),
                     fileName: content.fileName,
                     importedAt: new Date(services.getCurrentTime()).toISOString(),
                     addedIds: addedIds.concat(earlierPart?.addedIds ?? []),
                     replacedAlbums: replacements
-                        .map(({ storedAlbum, restoredAlbum }) => ({
-                            id: storedAlbum.id,
-                            restoredUpdatedAt: restoredAlbum.updatedAt,
-                            previousContent: getAlbumContent(storedAlbum),
-                        }))
+                        .map(buildReplacedAlbum)
                         .concat(earlierPart?.replacedAlbums ?? []),
                 };
                 if (addedIds.length + replacements.length > 0) {
-                    await lastImport.write(transaction, record);
+                    await storedImportRecord.write(transaction, record);
                 }
                 const remainingCount = additions.length - addedIds.length;
                 return { ...summarizeImport(record), remainingCount };
             });
 
-            if (updatedAlbums.length > 0) {
-                albums.emitChange({ origin: 'local', albums: updatedAlbums });
-            }
             await onQueueChange();
             return result;
         },
 
         async getLastImport() {
-            const record = await lastImport.read(database.executor);
+            const record = await readUndoableImport(database.executor, getOwnerId());
             return (
                 record && {
                     ...summarizeImport(record),
@@ -182,21 +173,11 @@ export const createAlbumImporter = ({
         },
 
         async undoLastImport() {
-            await albums.runWrite(async ({ transaction, deleteAlbums, updateAlbums }) => {
-                const { addedIds = [], replacedAlbums = [] } =
-                    (await lastImport.read(transaction)) ?? {};
-                const replacedAlbumsById = new Map(replacedAlbums.map((row) => [row.id, row]));
-                await deleteAlbums(addedIds);
-                await updateAlbums([...replacedAlbumsById.keys()], ({ id, updatedAt }) => {
-                    const replaced = replacedAlbumsById.get(id);
-                    // An album that was edited after the restore keeps that edit.
-                    return replaced?.restoredUpdatedAt === updatedAt
-                        ? replaced.previousContent
-                        : null;
-                });
-                await dequeueAlbums(transaction, addedIds);
-                await resetFinishedRun(transaction);
-                await lastImport.write(transaction, null);
+            await albums.runWrite(async (writer) => {
+                const record = await readUndoableImport(writer.transaction, getOwnerId());
+                if (record) {
+                    await undoImport(writer, record);
+                }
             });
             // The record is gone even if its albums had all been deleted before.
             albums.emitChange({ origin: 'local', albums: [] });

@@ -4,10 +4,8 @@ import { join } from 'node:path';
 
 import { buildCsv, DISCOGS_CSV } from '../../support/csvFixtures';
 import { buildDraft } from '../../support/factories';
-import { createFakeFlag } from '../../support/fakePlatform';
 import { openNodeSqlite } from '../../support/nodeSqlite';
-import { startRuntime } from '../../support/startRuntime';
-import { createTestServices } from '../../support/testServices';
+import { startOfflineRuntime, startRuntime } from '../../support/startRuntime';
 import {
     exportFile,
     importFile,
@@ -15,11 +13,6 @@ import {
     readContent,
     unlockRuntime,
 } from '../../support/transferDevice';
-
-const startOfflineRuntime = (connection = openNodeSqlite()) =>
-    startRuntime(
-        createTestServices({ online: createFakeFlag(false), openDatabase: async () => connection }),
-    );
 
 const expectNoImport = async (runtime) => {
     expect(await listAlbums(runtime)).toEqual([]);

@@ -49,4 +49,43 @@ describe('signing in after a restore', () => {
 
         expect(await newPhone.listRows()).toMatchObject([{ id: albumId, deleted: false }]);
     });
+
+    it("does not offer an undo that would delete the account's albums", async () => {
+        const { account, phone } = await server.createSyncedPair();
+        const newPhone = await server.createDevice();
+        await importFile(newPhone.runtime, await exportFile(phone.runtime, 'backup'));
+
+        await newPhone.signIn(account);
+
+        expect(await newPhone.runtime.transfer.importer.getLastImport()).toBeNull();
+    });
+
+    it("keeps the account's later edit when the restore was undone and repeated", async () => {
+        const { account, phone, albumId } = await server.createSyncedPair();
+        const backup = await exportFile(phone.runtime, 'backup');
+        await phone.editAlbum(albumId, { notes: 'After the backup' });
+        await phone.runSync();
+        const newPhone = await server.createDevice();
+        await importFile(newPhone.runtime, backup);
+        await newPhone.runtime.transfer.importer.undoLastImport();
+        await importFile(newPhone.runtime, backup);
+
+        await newPhone.signIn(account);
+
+        expect(await newPhone.listRows()).toMatchObject([{ notes: 'After the backup' }]);
+    });
+});
+
+it('keeps one conflict copy of a synced edit that a restore replaced', async () => {
+    const { account, phone, tablet, albumId } = await server.createSyncedPair();
+    await phone.editAlbum(albumId, { notes: 'Phone' });
+    await phone.runSync();
+    await tablet.editAlbum(albumId, { notes: 'Tablet' });
+
+    await importFile(phone.runtime, await exportFile(tablet.runtime, 'backup'));
+    await phone.runSync();
+
+    const serverNotes = (await server.pullAlbums(account)).map(({ notes }) => notes);
+    expect(serverNotes.sort()).toEqual(['Phone', 'Tablet']);
+    expect(await phone.readSummary()).toMatchObject({ pendingCount: 0, conflictCount: 1 });
 });
