@@ -36,12 +36,18 @@ export interface SettingsState extends Settings {
 
 export const loadSettingsStore = async (
     storage: KeyValueStorage,
+    onSaveError: (error: unknown) => void,
 ): Promise<StoreApi<SettingsState>> => {
+    const reportingStorage: KeyValueStorage = {
+        getItem: (key) => storage.getItem(key),
+        setItem: (key, value) => storage.setItem(key, value).catch(onSaveError),
+        removeItem: (key) => storage.removeItem(key),
+    };
     const store = createStore<SettingsState>()(
         persist((set) => ({ ...DEFAULT_SETTINGS, updateSettings: (changes) => set(changes) }), {
             name: 'settings',
             version: SETTINGS_VERSION,
-            storage: createJSONStorage(() => storage),
+            storage: createJSONStorage(() => reportingStorage),
             skipHydration: true,
         }),
     );

@@ -87,6 +87,9 @@ export const createApiClient = ({
         const abortRequest = (): void => controller.abort();
         const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
         options.signal?.addEventListener('abort', abortRequest);
+        if (options.signal?.aborted) {
+            abortRequest();
+        }
         try {
             return await operation(client, {
                 headers: buildHeaders(options),

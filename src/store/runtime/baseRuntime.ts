@@ -33,8 +33,9 @@ export const createBaseRuntime = async (
     services: Services,
     database: Database,
 ): Promise<BaseRuntime> => {
+    const feedbackStore = createFeedbackStore();
     const [settingsStore, connectivityStore, sessionStore] = await Promise.all([
-        loadSettingsStore(services.settingsStorage),
+        loadSettingsStore(services.settingsStorage, feedbackStore.getState().showError),
         loadConnectivityStore(services),
         loadSessionStore(createSessionService(database, services.secretStorage)),
     ]);
@@ -57,6 +58,6 @@ export const createBaseRuntime = async (
         settingsStore,
         connectivityStore,
         sessionStore,
-        feedbackStore: createFeedbackStore(),
+        feedbackStore,
     };
 };

@@ -33,6 +33,20 @@ it('times out after 10 seconds', async () => {
     await expect(request).rejects.toMatchObject({ kind: 'timeout' });
 });
 
+it('aborts a request whose signal was aborted before the call', async () => {
+    const fetch = async ({ signal }) => {
+        signal.throwIfAborted();
+        return Response.json({});
+    };
+
+    const request = createApiClient({ apiUrl: 'https://api.example', fetch }).send(
+        { signal: AbortSignal.abort() },
+        (client, init) => client.GET('/health', init),
+    );
+
+    await expect(request).rejects.toMatchObject({ kind: 'unreachable' });
+});
+
 it('treats HTML with status 200 as unreachable', async () => {
     await expect(sendRequest(async () => buildHtmlResponse(200))).rejects.toMatchObject({
         kind: 'unreachable',
