@@ -1,16 +1,18 @@
 import type { Album, AlbumChanges } from '../types/album';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
+import { useUndoableUpdate } from './useUndoableUpdate';
 
 interface AlbumEditing {
     /** Resolves with whether the changes were saved. */
     saveAlbum(openedAlbum: Album, changes: AlbumChanges): Promise<boolean>;
-    moveToWishList(albumId: string): Promise<void>;
+    moveToWishList(albumId: string): Promise<boolean>;
 }
 
 export const useAlbumEditing = (): AlbumEditing => {
     const { albums } = useRuntime();
     const { showToast, showError } = useFeedback();
+    const updateAlbums = useUndoableUpdate();
 
     return {
         async saveAlbum(openedAlbum, changes) {
@@ -23,19 +25,7 @@ export const useAlbumEditing = (): AlbumEditing => {
                 return false;
             }
         },
-        async moveToWishList(albumId) {
-            const undoMove = (): void => {
-                albums.updateAlbums([albumId], () => ({ list: 'collection' })).catch(showError);
-            };
-            try {
-                await albums.updateAlbums([albumId], () => ({ list: 'wishlist' }));
-                showToast({
-                    message: 'Moved to Wish List',
-                    action: { label: 'Undo', onPress: undoMove },
-                });
-            } catch (error) {
-                showError(error);
-            }
-        },
+        moveToWishList: (albumId) =>
+            updateAlbums([albumId], () => ({ list: 'wishlist' }), 'Moved to Wish List'),
     };
 };

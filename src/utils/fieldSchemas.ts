@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { parsePrice, type DecimalSeparator } from './price';
-import { countCodePoints, removeUnstorableCharacters } from './text';
+import { removeUnstorableCharacters } from './text';
+import { exceedsLength } from './textLength';
 
 /** Trimmed text of at most `maxLength` code points. */
 export const createTextSchema = (maxLength: number): z.ZodString =>
@@ -10,7 +11,7 @@ export const createTextSchema = (maxLength: number): z.ZodString =>
         .overwrite(removeUnstorableCharacters)
         .trim()
         .refine(
-            (text) => countCodePoints(text) <= maxLength,
+            (text) => !exceedsLength(text, maxLength),
             `Use at most ${maxLength.toLocaleString()} characters.`,
         );
 

@@ -1,7 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDraft, buildTracks } from '../support/factories';
-import { enterText, pressButton, pressText, renderApp } from '../support/renderApp';
+import {
+    enterText,
+    pressButton,
+    pressPromptingButton,
+    pressText,
+    renderApp,
+} from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
 
 /** Opens the form and returns a function that saves it and reads the stored album. */
@@ -88,7 +94,7 @@ it('offers Settings when camera access is denied', async () => {
         services: createTestServices({ photos: { pickPhoto: async () => ({ status: 'denied' }) } }),
     });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Take Photo' }));
+    await pressPromptingButton('Take Photo');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
@@ -131,6 +137,15 @@ it('adds several tracks in a row', async () => {
         { position: 1, title: 'So What', lengthSec: 562 },
         { position: 2, title: 'All Blues', lengthSec: null },
     ]);
+});
+
+it.each([
+    [1_999, false],
+    [2_000, true],
+])('with %i tracks, Add Track is disabled: %s', async (trackCount, disabled) => {
+    await openEditor({ changes: { tracks: buildTracks(trackCount) } });
+
+    expect(screen.getByRole('button', { name: 'Add Track', disabled })).toBeOnTheScreen();
 });
 
 it('refuses a track length that is not m:ss', async () => {

@@ -1,14 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { formatISO } from 'date-fns/formatISO';
 
-import {
-    CD_BARCODE,
-    pressPromptingButton,
-    pressRadio,
-    renderAppWithReleases,
-} from '../support/addFlow';
+import { CD_BARCODE, renderAppWithReleases } from '../support/addFlow';
 import { buildDraft } from '../support/factories';
-import { enterText, pressButton } from '../support/renderApp';
+import { enterText, pressButton, pressPromptingButton, pressRadio } from '../support/renderApp';
 
 describe('Find Details', () => {
     const draft = buildDraft({ title: 'Kinda Blue', label: 'CBS', barcode: CD_BARCODE });

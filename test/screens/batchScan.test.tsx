@@ -5,15 +5,13 @@ import { FREE_ALBUM_LIMIT } from '../../src/utils/limits';
 import {
     CD_BARCODE,
     chooseAddMethod,
-    pressPromptingButton,
-    pressRadio,
     renderAppWithReleases,
     SHARED_BARCODE,
     UNKNOWN_BARCODE,
 } from '../support/addFlow';
 import { buildDraft, buildDrafts } from '../support/factories';
 import { scanBarcodes } from '../support/fakeCamera';
-import { enterText, pressButton } from '../support/renderApp';
+import { enterText, pressButton, pressPromptingButton, pressRadio } from '../support/renderApp';
 
 jest.mock('expo-camera', () => jest.requireActual('../support/fakeCamera'));
 

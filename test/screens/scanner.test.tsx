@@ -7,14 +7,13 @@ import { ApiError } from '../../src/utils/errors';
 import {
     CD_BARCODE,
     chooseAddMethod,
-    pressRadio,
     renderAppWithReleases,
     SHARED_BARCODE,
     UNKNOWN_BARCODE,
 } from '../support/addFlow';
 import { buildDraft } from '../support/factories';
 import { cameraPermission, scanBarcodes } from '../support/fakeCamera';
-import { enterText, pressButton } from '../support/renderApp';
+import { enterText, pressButton, pressRadio } from '../support/renderApp';
 
 jest.mock('expo-camera', () => jest.requireActual('../support/fakeCamera'));
 

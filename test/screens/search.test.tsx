@@ -2,15 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { AlbumDraft } from '../../src/types/album';
 import { ApiError } from '../../src/utils/errors';
-import {
-    CD_BARCODE,
-    chooseAddMethod,
-    pressPromptingButton,
-    pressRadio,
-    renderAppWithReleases,
-} from '../support/addFlow';
+import { CD_BARCODE, chooseAddMethod, renderAppWithReleases } from '../support/addFlow';
 import { buildDraft, buildLookupResult } from '../support/factories';
-import { enterText, pressButton } from '../support/renderApp';
+import { enterText, pressButton, pressPromptingButton, pressRadio } from '../support/renderApp';
 
 const openSearch = async (drafts?: AlbumDraft[]) => {
     const app = await renderAppWithReleases(drafts);

@@ -1,5 +1,3 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-
 import { createDatabase } from '../../src/services/database/database';
 import { albums } from '../../src/services/database/schema/albums';
 import type { AlbumDraft } from '../../src/types/album';
@@ -55,10 +53,3 @@ export const chooseAddMethod = async (name: RegExp) => {
     await pressButton('Add Album');
     await pressButton(name);
 };
-
-export const pressRadio = async (name: string | RegExp) =>
-    fireEvent.press(await screen.findByRole('radio', { name }));
-
-/** Presses a button whose handler waits for a dialog or Unlock. `fireEvent` would await it. */
-export const pressPromptingButton = async (name: string) =>
-    userEvent.press(await screen.findByRole('button', { name }));

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { createRuntime } from '../../src/store/runtime/runtime';
@@ -27,6 +27,13 @@ export const renderApp = async ({
 
 export const pressButton = async (name: string | RegExp) =>
     fireEvent.press(await screen.findByRole('button', { name }));
+
+/** Presses a button whose handler waits for a dialog or Unlock. `fireEvent` would await it. */
+export const pressPromptingButton = async (name: string | RegExp) =>
+    userEvent.press(await screen.findByRole('button', { name }));
+
+export const pressRadio = async (name: string | RegExp) =>
+    fireEvent.press(await screen.findByRole('radio', { name }));
 
 export const pressText = async (text: string | RegExp) =>
     fireEvent.press(await screen.findByText(text));

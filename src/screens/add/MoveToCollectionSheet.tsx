@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { AppText, Button, FormTextField, Sheet } from '../../components';
-import { useUndoableUpdate } from '../../hooks/add/useUndoableUpdate';
 import { useConfirmDiscard } from '../../hooks/useDiscardPrompt';
 import { useLocale } from '../../hooks/useLocale';
+import { useUndoableUpdate } from '../../hooks/useUndoableUpdate';
 import type { Album } from '../../types/album';
 import { formatPrice } from '../../utils/price';
 import {
@@ -118,18 +118,13 @@ export const MoveToCollectionSheet = ({
     isOpen,
     onClose,
 }: MoveToCollectionSheetProps): ReactElement => {
-    const updateAlbum = useUndoableUpdate();
+    const updateAlbums = useUndoableUpdate();
     const confirmDiscard = useConfirmDiscard();
     const [isDirty, setIsDirty] = useState(false);
 
     const moveAlbum = async (purchase?: Purchase): Promise<void> => {
-        if (
-            await updateAlbum(
-                album.id,
-                () => ({ ...purchase, list: 'collection' }),
-                'Moved to Collection',
-            )
-        ) {
+        const changes = { ...purchase, list: 'collection' } as const;
+        if (await updateAlbums([album.id], () => changes, 'Moved to Collection')) {
             onClose();
         }
     };

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Screen, ScreenHeader } from '../../components';
 import { useBarcodeLookup } from '../../hooks/add/useReleaseLookup';
-import { useUndoableUpdate } from '../../hooks/add/useUndoableUpdate';
 import { useAlbum } from '../../hooks/useAlbumQuery';
+import { useUndoableUpdate } from '../../hooks/useUndoableUpdate';
 import type { Album } from '../../types/album';
 import type { LookupResult } from '../../types/lookup';
 import type { RootScreenProps } from '../../types/navigation';
@@ -19,7 +19,7 @@ interface DetailsFinderProps {
 }
 
 const DetailsFinder = ({ album, onFilled }: DetailsFinderProps): ReactElement => {
-    const updateAlbum = useUndoableUpdate();
+    const updateAlbums = useUndoableUpdate();
     const barcode = album.barcode && normalizeBarcode(album.barcode);
     const { data: barcodePressings } = useBarcodeLookup(barcode);
     const [release, setRelease] = useState<LookupResult | null>(null);
@@ -32,13 +32,12 @@ const DetailsFinder = ({ album, onFilled }: DetailsFinderProps): ReactElement =>
 
     const fillDetails = async (source: LookupResult): Promise<void> => {
         setIsSheetOpen(false);
-        if (
-            await updateAlbum(
-                album.id,
-                (storedAlbum) => selectMissingDetails(storedAlbum, source),
-                'Details filled in',
-            )
-        ) {
+        const isFilled = await updateAlbums(
+            [album.id],
+            (storedAlbum) => selectMissingDetails(storedAlbum, source),
+            'Details filled in',
+        );
+        if (isFilled) {
             onFilled();
         }
     };

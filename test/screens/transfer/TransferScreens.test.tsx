@@ -1,11 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildCsv, DISCOGS_CSV, encodeText } from '../../support/csvFixtures';
 import { buildDraft } from '../../support/factories';
 import { createFakeFlag } from '../../support/fakePlatform';
 import { openNodeSqlite } from '../../support/nodeSqlite';
 import { createJsonResponse } from '../../support/recordingNetwork';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { pressButton, pressPromptingButton, pressRadio, renderApp } from '../../support/renderApp';
 import { createTestServices } from '../../support/testServices';
 
 const previewFile = async (file, overrides = {}) => {
@@ -18,11 +18,6 @@ const previewFile = async (file, overrides = {}) => {
     return app;
 };
 
-const selectOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
-
-/** `fireEvent` would await the handler, which resolves only after the prompt is answered. */
-const openPrompt = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
 afterEach(() => jest.restoreAllMocks());
 
 it('previews the counts, the skipped rows and the columns left out', async () => {
@@ -33,19 +28,26 @@ it('previews the counts, the skipped rows and the columns left out', async () =>
     expect(screen.getByText('Column left out: release_id')).toBeVisible();
 });
 
-it('imports offline with the chosen column and list, and undoes it', async () => {
+it('imports offline with the chosen column and list', async () => {
     const { albumService } = await previewFile('Who,Title,Year\nLow,Trust,2002');
     await pressButton(/^Who,/);
-    await selectOption('Artist');
-    await selectOption('Wish List');
+    await pressRadio('Artist');
+    await pressRadio('Wish List');
 
     await pressButton('Import 1 Album');
     await screen.findByText('1 album imported');
-    expect(await albumService.countAlbums()).toEqual({ collection: 0, wishlist: 1 });
 
-    await openPrompt('Undo Import');
+    expect(await albumService.countAlbums()).toEqual({ collection: 0, wishlist: 1 });
+});
+
+it('undoes an import after a confirmation', async () => {
+    const { albumService } = await previewFile(buildCsv(2));
+    await pressButton('Import 2 Albums');
+
+    await pressPromptingButton('Undo Import');
     await pressButton('Undo');
     await screen.findByText('Import undone');
+
     expect(await albumService.countAlbums()).toEqual({ collection: 0, wishlist: 0 });
 });
 
@@ -53,7 +55,7 @@ it('requires an answer when day and month are ambiguous', async () => {
     await previewFile('Artist,Title,Bought\nLow,Trust,02/03/2024');
     expect(await screen.findByRole('button', { name: 'Import 1 Album' })).toBeDisabled();
 
-    await selectOption('Mar 2, 2024');
+    await pressRadio('Mar 2, 2024');
 
     expect(screen.getByRole('button', { name: 'Import 1 Album' })).toBeEnabled();
 });
@@ -64,18 +66,41 @@ it('says how to save a file that is not UTF-8', async () => {
     expect(await screen.findByText(/pick “CSV UTF-8”/)).toBeVisible();
 });
 
-it('imports the whole file after a purchase', async () => {
-    await previewFile(buildCsv(120), {
-        online: createFakeFlag(true),
-        fetch: async () => createJsonResponse({ unlocked: true }),
+describe('a file past the free limit', () => {
+    const previewLargeFile = async () => {
+        await previewFile(buildCsv(120), {
+            online: createFakeFlag(true),
+            fetch: async () => createJsonResponse({ unlocked: true }),
+        });
+        await screen.findByText('Room for 100 of 120 albums');
+    };
+
+    const completePurchase = async () => {
+        await pressButton(/^Buy for/);
+        await pressButton('Continue');
+    };
+
+    it('is imported in full after a purchase', async () => {
+        await previewLargeFile();
+
+        await pressPromptingButton('Unlock and Import All');
+        await completePurchase();
+
+        expect(await screen.findByText('120 albums imported')).toBeVisible();
     });
-    await screen.findByText('Room for 100 of 120 albums');
 
-    await openPrompt('Unlock and Import All');
-    await pressButton(/^Buy for/);
-    await pressButton('Continue');
+    it('is imported once after a double tap on the button that opens Unlock', async () => {
+        await previewLargeFile();
+        const button = screen.getByRole('button', { name: 'Unlock and Import All' });
 
-    expect(await screen.findByText('120 albums imported')).toBeVisible();
+        await userEvent.press(button);
+        await userEvent.press(button);
+        await completePurchase();
+
+        expect(await screen.findByText(/albums imported$/)).toHaveTextContent(
+            '120 albums imported',
+        );
+    });
 });
 
 it('explains a failed import and keeps the choices', async () => {
@@ -86,7 +111,7 @@ it('explains a failed import and keeps the choices', async () => {
             ? Promise.reject(new Error('database or disk is full'))
             : connection.execute(statement, parameters);
     await previewFile(buildCsv(2), { openDatabase: async () => ({ ...connection, execute }) });
-    await selectOption('Vinyl');
+    await pressRadio('Vinyl');
 
     await pressButton('Import 2 Albums');
 
