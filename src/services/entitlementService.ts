@@ -1,8 +1,7 @@
 import type { Receipt, ReceiptStatus } from '../types/billing';
 import type { Services } from '../types/services';
 import type { Session } from '../types/session';
-import { logError } from '../utils/errors';
-import { isFinalRefusal } from '../utils/refusals';
+import { isFinalRefusal, logError } from '../utils/errors';
 import type { ApiClient } from './api/apiClient';
 import type { Database } from './database/database';
 import { defineStoredValue } from './database/storedValue';
@@ -15,12 +14,7 @@ interface SavedPurchase {
     receipt: Receipt;
     savedAt: number;
     /** The latest accepted receipt. It is never cleared, so a later refusal cannot lock the app. */
-    verification: {
-        transactionId: string;
-        /** The account that the receipt was offered to. */
-        userId: string | null;
-        verifiedAt: number;
-    } | null;
+    verification: { transactionId: string; verifiedAt: number } | null;
 }
 
 const storedPurchase = defineStoredValue<SavedPurchase>('purchase');
@@ -50,6 +44,8 @@ export const loadEntitlementService = async ({
     let purchase = await storedPurchase.read(database.executor);
     // Not stored: the server's settings may be at fault, so every launch asks again.
     let refusal: 'pending' | 'rejected' | null = null;
+    // Not stored either: a server that was restored from a backup may have lost the binding.
+    let offeredUserId: string | null = null;
 
     const setRefusal = (value: typeof refusal): void => {
         if (value !== refusal) {
@@ -97,7 +93,7 @@ export const loadEntitlementService = async ({
         // A transaction binds once, so it is not spent on an account that is already unlocked.
         const userId = token && account && !account.unlocked ? account.userId : null;
         const isVerified = verification?.transactionId === transactionId;
-        if (isVerified && (userId === null || userId === verification.userId)) {
+        if (isVerified && (userId === null || userId === offeredUserId)) {
             return;
         }
         const { unlocked } = await api.send({ token: userId && token, signal }, (client, init) =>
@@ -106,11 +102,9 @@ export const loadEntitlementService = async ({
         if (unlocked !== true) {
             setRefusal('rejected');
         } else if (purchase) {
+            offeredUserId = userId;
             const verifiedAt = getCurrentTime();
-            await savePurchase({
-                ...purchase,
-                verification: { transactionId, userId, verifiedAt },
-            });
+            await savePurchase({ ...purchase, verification: { transactionId, verifiedAt } });
         }
     };
 

@@ -5,11 +5,12 @@ import { enrichBatch } from '../services/transfer/enrichmentBatch';
 import {
     readEnrichmentProgress,
     readQueuedAlbumIds,
+    rotateQueue,
     storedPauseFlag,
 } from '../services/transfer/enrichmentQueue';
 import type { EnrichmentProgress } from '../types/transfer';
-import { waitForDelay } from '../utils/delay';
-import { ApiError, logError } from '../utils/errors';
+import { getRetryDelay, waitForDelay } from '../utils/delay';
+import { logError, logUnexpectedError } from '../utils/errors';
 import { combineUnsubscribes } from '../utils/subscriptions';
 import { canUseNetwork } from './connectivityStore';
 import type { Startable } from './runtime/baseRuntime';
@@ -17,7 +18,6 @@ import type { CoreRuntime } from './runtime/coreRuntime';
 
 /** Each batch is one write, and each write refreshes the list and schedules a sync. */
 const BATCH_SIZE = 10;
-export const RETRY_DELAY_SECONDS = 30;
 
 export interface EnrichmentState extends EnrichmentProgress {
     /** True from a failed batch until its next attempt. */
@@ -52,20 +52,21 @@ export const loadEnrichmentJob = async ({
 
     /** Runs until `signal` aborts, which `updateRun` does once the queue is empty. */
     const processQueue = async (signal: AbortSignal): Promise<void> => {
+        let failureCount = 0;
         while (!signal.aborted) {
             try {
                 const albumIds = await readQueuedAlbumIds(database.executor, BATCH_SIZE);
                 await enrichBatch(albumIds, { lookup: services.lookup, albums, signal }).finally(
                     refreshProgress,
                 );
+                failureCount = 0;
             } catch (error) {
-                if (!(error instanceof ApiError)) {
-                    logError(error);
-                }
-                const refusal = error instanceof ApiError ? error.refusal : null;
-                const delaySeconds = refusal?.retryAfterSeconds ?? RETRY_DELAY_SECONDS;
+                logUnexpectedError(error);
+                failureCount += 1;
+                // The album that failed is first. It must not block the others if it always fails.
+                await rotateQueue(database.executor).catch(logError);
                 store.setState({ isWaitingToRetry: true });
-                await waitForDelay(delaySeconds * 1000, signal);
+                await waitForDelay(getRetryDelay(error, failureCount), signal);
                 store.setState({ isWaitingToRetry: false });
             }
         }

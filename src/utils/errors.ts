@@ -26,6 +26,14 @@ export class ApiError extends Error {
     }
 }
 
+/** True when the API refused a request with one of `statuses`. */
+export const hasRefusalStatus = (error: unknown, statuses: number[]): error is ApiError =>
+    error instanceof ApiError && error.refusal !== null && statuses.includes(error.refusal.status);
+
+/** True when the API refused the request itself: neither a retry nor a new sign-in helps. */
+export const isFinalRefusal = (error: unknown): error is ApiError =>
+    error instanceof ApiError && !error.isRetryable && error.refusal?.status !== 401;
+
 const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space/i;
 
 /** Returns the innermost `cause` of `error`. Drizzle wraps each SQLite error in its own. */
@@ -46,3 +54,10 @@ export const getErrorMessage = (error: unknown): string => {
 
 /** Records the failure of work that no screen awaits. */
 export const logError = (error: unknown): void => console.warn(getRootCause(error));
+
+/** Like `logError`, but omits failed requests, which are routine on a phone. */
+export const logUnexpectedError = (error: unknown): void => {
+    if (!(error instanceof ApiError)) {
+        logError(error);
+    }
+};

@@ -5,7 +5,7 @@ import { isYesterday } from 'date-fns/isYesterday';
 import { formatCount, formatDate } from './labels';
 import { countCodePoints } from './text';
 
-export const MAX_MESSAGE_LENGTH = 5_000;
+const MAX_MESSAGE_LENGTH = 5_000;
 
 /** Returns the sentence that explains why `body` is too long, or null if it fits. */
 export const getMessageLengthError = (body: string): string | null => {

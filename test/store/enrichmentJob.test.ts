@@ -1,5 +1,5 @@
 import { LOOKUP_INTERVAL_MS } from '../../src/services/transfer/enrichmentBatch';
-import { RETRY_DELAY_SECONDS } from '../../src/store/enrichmentJob';
+import { INITIAL_RETRY_DELAY_MS } from '../../src/utils/delay';
 import { ApiError } from '../../src/utils/errors';
 import { buildCsv } from '../support/csvFixtures';
 import { buildLookupResult } from '../support/factories';
@@ -35,7 +35,11 @@ const enrichRow = async (text, releases = [RELEASE]) => {
     return (await listAlbums(runtime))[0];
 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+    jest.useFakeTimers();
+    jest.spyOn(Math, 'random').mockReturnValue(0);
+});
+afterEach(() => jest.restoreAllMocks());
 afterAll(() => jest.useRealTimers());
 
 describe('matching', () => {
@@ -145,7 +149,7 @@ describe('scheduling', () => {
 
     it.each([
         [new ApiError('refused', '', { status: 429, code: 'limited', retryAfterSeconds: 50 }), 50],
-        [new ApiError('timeout', ''), RETRY_DELAY_SECONDS],
+        [new ApiError('timeout', ''), INITIAL_RETRY_DELAY_MS / 1000],
     ])('waits after a failure and then retries the album (%#)', async (error, delaySeconds) => {
         const { services, job } = await startImport(NAME_CSV);
         services.lookup.error = error;
@@ -155,6 +159,21 @@ describe('scheduling', () => {
 
         services.lookup.error = null;
         await advanceSeconds(1);
+        expect(job.store.getState().matchedCount).toBe(1);
+    });
+
+    it('finds the other albums when the lookup of one always fails', async () => {
+        const { services, job } = await startImport(
+            'Artist,Title\nLow,Trust\nMiles Davis,Kind of Blue',
+        );
+        const { findReleases } = services.lookup;
+        services.lookup.findReleases = (query) =>
+            query.artist === 'Low'
+                ? Promise.reject(new ApiError('timeout', ''))
+                : findReleases(query);
+
+        await advanceSeconds(300);
+
         expect(job.store.getState().matchedCount).toBe(1);
     });
 

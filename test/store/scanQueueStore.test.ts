@@ -1,4 +1,4 @@
-import { FIRST_RETRY_DELAY_MS } from '../../src/services/add/scanResolver';
+import { INITIAL_RETRY_DELAY_MS } from '../../src/utils/delay';
 import { ApiError } from '../../src/utils/errors';
 import { FREE_ALBUM_LIMIT } from '../../src/utils/limits';
 import { buildDraft, buildDrafts, buildLookupResult } from '../support/factories';
@@ -34,7 +34,11 @@ const startQueue = async (
     return { services, albums, getQueue, enqueueBarcodes };
 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+    jest.useFakeTimers();
+    jest.spyOn(Math, 'random').mockReturnValue(0);
+});
+afterEach(() => jest.restoreAllMocks());
 afterAll(() => jest.useRealTimers());
 
 describe('queue', () => {
@@ -104,7 +108,7 @@ describe('background lookups', () => {
         services.lookup.error = TIMEOUT_ERROR;
         await enqueueBarcodes(KNOWN_BARCODE);
 
-        await advanceTime(FIRST_RETRY_DELAY_MS * (1 + 2 + 4));
+        await advanceTime(INITIAL_RETRY_DELAY_MS * (1 + 2 + 4));
 
         expect(services.lookup.queries).toHaveLength(4);
     });
@@ -135,7 +139,7 @@ describe('background lookups', () => {
             query.barcode === UNKNOWN_BARCODE ? Promise.reject(TIMEOUT_ERROR) : findReleases(query);
         await enqueueBarcodes(UNKNOWN_BARCODE, KNOWN_BARCODE);
 
-        await advanceTime(FIRST_RETRY_DELAY_MS);
+        await advanceTime(INITIAL_RETRY_DELAY_MS);
 
         expect(getQueue().items.map(({ pressings }) => pressings)).toEqual([null, [RELEASE]]);
     });

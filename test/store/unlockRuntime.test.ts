@@ -7,7 +7,12 @@ import { AUTOMATIC_REFUND_DELAY_MS } from '../../src/services/entitlementService
 import type { Runtime } from '../../src/store/runtime/runtime';
 import type { Receipt } from '../../src/types/billing';
 import { createMemoryStorage } from '../support/fakePlatform';
-import { createRecordingNetwork, failRequest, refuseRequest } from '../support/recordingNetwork';
+import {
+    createJsonResponse,
+    createRecordingNetwork,
+    failRequest,
+    refuseRequest,
+} from '../support/recordingNetwork';
 import { createServerAccount, requestJson, type TestAccount } from '../support/serverAccounts';
 import { startServer, type ServerProcess } from '../support/serverProcess';
 import { startRuntime } from '../support/startRuntime';
@@ -272,6 +277,20 @@ describe('account', () => {
         expect(getEntitlement(runtime).isUnlocked).toBe(true);
     });
 
+    it('receives the purchase again at launch if the server has lost the binding', async () => {
+        const account = await createServerAccount(server.url);
+        const { runtime, services, network } = await createDevice();
+        await runtime.account.signIn(account);
+        network.handlers[VERIFY_ROUTE] = async () => createJsonResponse({ unlocked: true });
+        await runtime.unlock.buyUnlock();
+        network.handlers = {};
+
+        const restartedRuntime = await startRuntime(services);
+        await restartedRuntime.unlock.verifyPurchase();
+
+        expect(await isAccountUnlocked(account)).toBe(true);
+    });
+
     it('does not take a purchase when it is already unlocked', async () => {
         const { runtime, network } = await createDevice();
         await runtime.unlock.buyUnlock();
@@ -282,13 +301,20 @@ describe('account', () => {
         expect(network.listRequests(VERIFY_ROUTE)).toHaveLength(1);
     });
 
-    it('unlocks another device until Sign Out', async () => {
+    it('unlocks another device', async () => {
         const { runtime } = await createDevice();
 
         await runtime.account.signIn(await createUnlockedAccount());
+
         expect(getEntitlement(runtime)).toMatchObject({ isUnlocked: true, source: 'account' });
+    });
+
+    it('stops unlocking another device at Sign Out', async () => {
+        const { runtime } = await createDevice();
+        await runtime.account.signIn(await createUnlockedAccount());
 
         await runtime.account.signOut();
+
         expect(getEntitlement(runtime).isUnlocked).toBe(false);
     });
 

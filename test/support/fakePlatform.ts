@@ -8,6 +8,7 @@ import type {
     SharedDocument,
     SystemFlag,
 } from '../../src/types/services';
+import { createEmitter } from '../../src/utils/subscriptions';
 
 export const createMemoryStorage = (): KeyValueStorage => {
     const values = new Map<string, string>();
@@ -42,18 +43,15 @@ export interface FakeFlag extends SystemFlag {
 }
 
 export const createFakeFlag = (initialValue: boolean): FakeFlag => {
-    const listeners = new Set<(value: boolean) => void>();
+    const { subscribe, emitEvent } = createEmitter<boolean>();
     let currentValue = initialValue;
     return {
         getValue: async () => currentValue,
         setValue(value) {
             currentValue = value;
-            listeners.forEach((listener) => listener(value));
+            emitEvent(value);
         },
-        subscribe(listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        subscribe,
     };
 };
 
@@ -89,12 +87,6 @@ export interface FakeLiveUpdates extends LiveUpdateService {
 }
 
 export const createFakeLiveUpdates = (): FakeLiveUpdates => {
-    const listeners = new Set<(event: LiveEvent) => void>();
-    return {
-        emitEvent: (event) => listeners.forEach((listener) => listener(event)),
-        subscribe(_credentials, listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
-    };
+    const { subscribe, emitEvent } = createEmitter<LiveEvent>();
+    return { emitEvent, subscribe: (_credentials, listener) => subscribe(listener) };
 };

@@ -1,12 +1,10 @@
 import type { LookupResult } from '../../types/lookup';
 import type { LookupFailure, ScanItem } from '../../types/scanQueue';
 import type { LookupService } from '../../types/services';
-import { ApiError, logError } from '../../utils/errors';
+import { getRetryDelay } from '../../utils/delay';
+import { logError, logUnexpectedError } from '../../utils/errors';
 import { getLookupFailure } from '../../utils/lookupFailure';
 import { findPressings } from './findPressings';
-
-export const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 export interface ScanResolver {
     /** Looks up the pending items, unless a lookup or a retry delay is in progress. */
@@ -47,14 +45,9 @@ export const createScanResolver = ({
     };
 
     const scheduleRetry = (error: unknown): void => {
-        if (!(error instanceof ApiError)) {
-            logError(error);
-        }
-        const retryAfterSeconds = error instanceof ApiError && error.refusal?.retryAfterSeconds;
-        const delayMs = retryAfterSeconds
-            ? retryAfterSeconds * 1000
-            : Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+        logUnexpectedError(error);
         failureCount += 1;
+        const delayMs = getRetryDelay(error, failureCount);
         retry = { timer: setTimeout(endRetryDelay, delayMs), failure: getLookupFailure(error) };
         onFailureChange(retry.failure);
     };

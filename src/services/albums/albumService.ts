@@ -1,5 +1,6 @@
 import type { Album, AlbumCounts, DeletedAlbum } from '../../types/album';
 import type { Services, Unsubscribe } from '../../types/services';
+import { createEmitter } from '../../utils/subscriptions';
 import type { Database, SqlExecutor } from '../database/database';
 import { countFreeSlots, countLiveAlbums, readAlbums } from './albumRows';
 import { createAlbumWriter, type AlbumWriter, type AlbumWrites } from './albumWriter';
@@ -38,10 +39,7 @@ export const createAlbumService = ({
     isUnlocked,
     getOwnerId,
 }: AlbumServiceOptions): AlbumService => {
-    const listeners = new Set<(event: AlbumChangeEvent) => void>();
-
-    const emitChange = (event: AlbumChangeEvent): void =>
-        listeners.forEach((listener) => listener(event));
+    const { subscribe, emitEvent: emitChange } = createEmitter<AlbumChangeEvent>();
 
     const countAvailableSlots = async (executor: SqlExecutor): Promise<number> =>
         isUnlocked() ? Infinity : countFreeSlots(executor);
@@ -77,10 +75,7 @@ export const createAlbumService = ({
         deleteAlbums: (...args) => runWrite((writer) => writer.deleteAlbums(...args)),
         restoreAlbums: (...args) => runWrite((writer) => writer.restoreAlbums(...args)),
         runWrite,
-        subscribe(listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        subscribe,
         emitChange,
     };
 };

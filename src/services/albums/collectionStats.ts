@@ -16,7 +16,7 @@ import { albumListings } from '../database/schema/albumListings';
 import { readAlbums } from './albumRows';
 
 export const MAX_RANKING_LENGTH = 20;
-export const MONTHS_PER_PAGE = 6;
+const MONTHS_PER_PAGE = 6;
 
 const isInCollection = eq(albumListings.list, 'collection');
 

@@ -5,6 +5,7 @@ import {
     getProviderCoverFileName,
     isWebUrl,
 } from '../../utils/coverFileNames';
+import { createEmitter } from '../../utils/subscriptions';
 
 export interface CoverService {
     /** Returns the user's photo, else the saved provider cover, else the provider's URL. */
@@ -23,7 +24,7 @@ export const createCoverService = ({
     coverFiles,
     hashBytes,
 }: Pick<Services, 'coverFiles' | 'hashBytes'>): CoverService => {
-    const listeners = new Set<() => void>();
+    const { subscribe, emitEvent } = createEmitter();
 
     const getCustomCoverUri = (key: string): string | null =>
         coverFiles.getUri(getCustomCoverFileName(key));
@@ -35,7 +36,7 @@ export const createCoverService = ({
 
     const writeCustomCover = async (key: string, bytes: Bytes): Promise<void> => {
         await coverFiles.writeFile(getCustomCoverFileName(key), bytes);
-        listeners.forEach((listener) => listener());
+        emitEvent();
     };
 
     return {
@@ -49,9 +50,6 @@ export const createCoverService = ({
         writeCustomCover,
         hasCustomCover: (key) => getCustomCoverUri(key) !== null,
         openCustomCover: (key) => coverFiles.openFile(getCustomCoverFileName(key)),
-        subscribe(listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        subscribe,
     };
 };

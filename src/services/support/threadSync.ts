@@ -1,8 +1,7 @@
 import type { LiveCredentials, Services } from '../../types/services';
 import type { Session } from '../../types/session';
 import type { SupportMessage } from '../../types/support';
-import { ApiError } from '../../utils/errors';
-import { isFinalRefusal } from '../../utils/refusals';
+import { ApiError, isFinalRefusal } from '../../utils/errors';
 import type { ApiClient, RequestOptions } from '../api/apiClient';
 import type { Database } from '../database/database';
 import { defineStoredValue } from '../database/storedValue';

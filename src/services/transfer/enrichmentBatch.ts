@@ -8,7 +8,7 @@ import {
     buildEnrichmentQueries,
     selectMatchingReleases,
 } from '../../utils/enrichment';
-import { ApiError } from '../../utils/errors';
+import { hasRefusalStatus } from '../../utils/errors';
 import type { AlbumService } from '../albums/albumService';
 import { addEnrichmentCounts, dequeueAlbums } from './enrichmentQueue';
 
@@ -37,7 +37,7 @@ const fetchResults = async (
         return signal.aborted ? [] : (await lookup.findReleases(query, signal)).results;
     } catch (error) {
         // A query that the server can never answer must not block the queue.
-        if (error instanceof ApiError && error.refusal?.status === INVALID_QUERY_STATUS) {
+        if (hasRefusalStatus(error, [INVALID_QUERY_STATUS])) {
             return [];
         }
         throw error;

@@ -52,6 +52,13 @@ export const readQueuedAlbumIds = async (
     return rows.map(({ albumId }) => albumId);
 };
 
+/** Moves the first queued album to the end. */
+export const rotateQueue = async (executor: SqlExecutor): Promise<void> => {
+    await executor.run(sql`
+        UPDATE ${enrichmentQueue} SET rowid = (SELECT max(rowid) + 1 FROM ${enrichmentQueue})
+        WHERE rowid = (SELECT min(rowid) FROM ${enrichmentQueue})`);
+};
+
 /** Removes `albumIds`, and returns those of them that were queued. */
 export const dequeueAlbums = async (
     executor: SqlExecutor,

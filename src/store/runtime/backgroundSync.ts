@@ -1,5 +1,5 @@
 import { createSyncScheduler } from '../../services/sync/syncScheduler';
-import { ApiError, logError } from '../../utils/errors';
+import { logUnexpectedError } from '../../utils/errors';
 import { combineUnsubscribes } from '../../utils/subscriptions';
 import { canUseNetwork, subscribeToResume } from '../connectivityStore';
 import type { BaseRuntime, Startable } from './baseRuntime';
@@ -21,9 +21,7 @@ export const createBackgroundSync = (
     const scheduler = createSyncScheduler({
         runSync: (signal) =>
             runSync(signal).catch((error: unknown) => {
-                if (!(error instanceof ApiError)) {
-                    logError(error);
-                }
+                logUnexpectedError(error);
                 throw error;
             }),
         canSync: () => canUseNetwork(connectivityStore.getState()),

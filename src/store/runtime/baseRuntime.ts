@@ -27,6 +27,8 @@ export interface BaseRuntime {
     connectivityStore: ConnectivityStore;
     sessionStore: StoreApi<SessionState>;
     feedbackStore: StoreApi<FeedbackState>;
+    /** Returns null when signed out. An expired sign-in keeps its id. */
+    getUserId(): string | null;
 }
 
 export const createBaseRuntime = async (
@@ -59,5 +61,6 @@ export const createBaseRuntime = async (
         connectivityStore,
         sessionStore,
         feedbackStore,
+        getUserId: () => sessionStore.getState().account?.userId ?? null,
     };
 };

@@ -17,7 +17,7 @@ export interface CoreRuntime extends BaseRuntime, Startable {
 }
 
 export const createCoreRuntime = async (base: BaseRuntime): Promise<CoreRuntime> => {
-    const { services, database, queryClient, sessionStore, connectivityStore } = base;
+    const { services, database, queryClient, connectivityStore } = base;
     const unlock = await createUnlockRuntime(base);
     const covers = createCoverService(services);
     const albums = createAlbumService({
@@ -25,7 +25,7 @@ export const createCoreRuntime = async (base: BaseRuntime): Promise<CoreRuntime>
         getCurrentTime: services.getCurrentTime,
         createId: services.createId,
         isUnlocked: () => unlock.entitlementStore.getState().isUnlocked,
-        getOwnerId: () => sessionStore.getState().account?.userId ?? null,
+        getOwnerId: base.getUserId,
     });
 
     return {

@@ -27,12 +27,10 @@ export interface SupportRuntime extends Startable {
 }
 
 export const createSupportRuntime = async (base: BaseRuntime): Promise<SupportRuntime> => {
-    const { services, sessionStore, connectivityStore } = base;
+    const { services, sessionStore, connectivityStore, getUserId } = base;
     const { executor } = base.database;
     const supportStore = createSupportStore();
     const threadSync = createThreadSync(base);
-
-    const getUserId = (): string | null => sessionStore.getState().account?.userId ?? null;
 
     const loadMessages = async (): Promise<void> => {
         const userId = getUserId();

@@ -16,7 +16,7 @@ export const createTransferRuntime = async (core: CoreRuntime): Promise<Transfer
     return {
         importer: createAlbumImporter({
             ...core,
-            getOwnerId: () => core.sessionStore.getState().account?.userId ?? null,
+            getOwnerId: core.getUserId,
             onQueueChange: () => enrichment.refreshProgress().catch(logError),
         }),
         exporter: createAlbumExporter(core),
