@@ -34,6 +34,7 @@ export const AddQueueButton = (): ReactElement => {
     return (
         <Button
             label={getButtonLabel(readyItems)}
+            variant={readyItems.length === 0 ? 'secondary' : 'primary'}
             isDisabled={readyItems.length === 0}
             onPress={addReadyItems}
         />

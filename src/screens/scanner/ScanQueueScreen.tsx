@@ -35,7 +35,7 @@ export const ScanQueueScreen = ({ navigation }: RootScreenProps<'ScanQueue'>): R
             <Screen>
                 <ScreenHeader title="Scan Queue" />
                 <StateView
-                    icon="checkmark-done"
+                    icon="checkmark-done-outline"
                     title="Nothing waiting"
                     message="Batch scans and barcodes saved for later appear here."
                 >

@@ -17,7 +17,10 @@ export const ActionCard = ({
 }: ActionCardProps): ReactElement => {
     const styles = useStyles();
     return (
-        <Card isPadded={false} style={isHighlighted && styles.highlighted}>
+        <Card
+            isPadded={false}
+            style={[!!children && styles.withControls, isHighlighted && styles.highlighted]}
+        >
             <ListRow {...rowProps} />
             {!!children && <View style={styles.controls}>{children}</View>}
         </Card>
@@ -26,6 +29,7 @@ export const ActionCard = ({
 
 const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({
+        withControls: { paddingTop: SPACING.xs },
         highlighted: { borderColor: colors.accent },
         controls: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
     }),

@@ -32,7 +32,7 @@ const DuplicateComparison = ({ accountAlbum, phoneAlbum }: DuplicatePair): React
             renderActions={(selectedAlbum) => (
                 <>
                     <Button
-                        label="Keep This, Delete Other"
+                        label="Keep Selected Only"
                         onPress={() => keepOnlyAlbum(selectedAlbum)}
                     />
                     <Button

@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AlbumRow, AppText, Icon, useBottomInset } from '../../../components';
+import { AlbumRow, AppText, Icon } from '../../../components';
 import { SPACING } from '../../../theme';
 import type { AlbumSummary, RejectedAlbum } from '../../../types/sync';
+import { useListPadding } from '../../shared/useListPadding';
 
 interface ReviewListProps {
     message: string;
@@ -17,10 +18,7 @@ export const ReviewList = ({ message, albums, onAlbumPress }: ReviewListProps): 
         data={albums}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={<AppText style={styles.message}>{message}</AppText>}
-        contentContainerStyle={{
-            paddingHorizontal: SPACING.screen,
-            paddingBottom: useBottomInset(),
-        }}
+        contentContainerStyle={useListPadding()}
         renderItem={({ item: album }) => (
             <AlbumRow
                 album={album}

@@ -10,6 +10,7 @@ import {
     SkeletonRows,
     StateView,
 } from '../../../components';
+import { LoadErrorView } from '../../shared/LoadErrorView';
 
 interface ReviewScreenProps<Data> {
     title: string;
@@ -30,11 +31,7 @@ export const ReviewScreen = <Data,>({
 
     const renderContent = (): ReactElement => {
         if (isError) {
-            return (
-                <StateView icon="warning-outline" title="Couldn't read your albums">
-                    <Button label="Retry" onPress={refetch} />
-                </StateView>
-            );
+            return <LoadErrorView onRetry={refetch} />;
         }
         if (data === undefined) {
             return (

@@ -39,7 +39,7 @@ export const VersionCard = ({
                 <Icon
                     name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
                     size={24}
-                    color={isSelected ? 'accent' : 'textMuted'}
+                    color={isSelected ? 'accent' : 'inactive'}
                 />
             </View>
             <AppText variant="rowTitle">{label}</AppText>

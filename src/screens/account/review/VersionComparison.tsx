@@ -6,6 +6,7 @@ import { AppText, BottomBar } from '../../../components';
 import { SPACING } from '../../../theme';
 import type { Album } from '../../../types/album';
 import { listDifferences } from '../../../utils/albumComparison';
+import { useListPadding } from '../../shared/useListPadding';
 import { DifferenceRow } from './DifferenceRow';
 import { VersionCard } from './VersionCard';
 
@@ -27,6 +28,7 @@ export const VersionComparison = ({
     renderActions,
 }: VersionComparisonProps): ReactElement => {
     const [selectedIndex, setSelectedIndex] = useState<0 | 1>(0);
+    const listPadding = useListPadding();
     const [, { title, artist }] = albums;
 
     const header = (
@@ -57,7 +59,7 @@ export const VersionComparison = ({
             <FlashList
                 data={listDifferences(...albums)}
                 keyExtractor={({ label }) => label}
-                contentContainerStyle={styles.content}
+                contentContainerStyle={{ ...listPadding, paddingBottom: SPACING.lg }}
                 ListHeaderComponent={header}
                 ListEmptyComponent={
                     <AppText color="textMuted" isCentered style={styles.message}>
@@ -78,7 +80,6 @@ export const VersionComparison = ({
 };
 
 const styles = StyleSheet.create({
-    content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.lg },
     message: { paddingVertical: SPACING.md },
     versions: { flexDirection: 'row', gap: SPACING.sm },
 });
