@@ -33,19 +33,17 @@ export const MainInputs = (): ReactElement => {
 export const PressingInputs = (): ReactElement => (
     <>
         <SectionLabel title="Pressing" />
+        <AlbumInput name="label" label="Label" autoCapitalize="words" autoCorrect={false} />
         <FieldRow>
-            <AlbumInput name="label" label="Label" autoCapitalize="words" autoCorrect={false} />
             <AlbumInput
                 name="catalogNumber"
                 label="Catalog number"
                 autoCapitalize="characters"
                 autoCorrect={false}
             />
-        </FieldRow>
-        <FieldRow>
             <AlbumInput name="country" label="Country" autoCapitalize="words" />
-            <AlbumInput name="edition" label="Edition" autoCorrect={false} />
         </FieldRow>
+        <AlbumInput name="edition" label="Edition" autoCorrect={false} />
         <AlbumInput
             name="barcode"
             label="Barcode"

@@ -15,11 +15,12 @@ import {
 } from '../../components';
 import { useAlbumDeletion } from '../../hooks/useAlbumDeletion';
 import { useDeletedAlbums } from '../../hooks/useDeletedAlbums';
-import { SIZES, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatCount, joinDetails, LIST_LABELS } from '../../utils/labels';
 import { DELETED_RETENTION_DAYS } from '../../utils/limits';
-import { LoadErrorView } from './LoadErrorView';
+import { LoadErrorView } from '../shared/LoadErrorView';
+import { useListPadding } from '../shared/useListPadding';
 
 const RETENTION_MESSAGE = `Deleted albums can be restored from here for ${DELETED_RETENTION_DAYS} days.`;
 
@@ -27,6 +28,7 @@ export const RecentlyDeletedScreen = ({
     navigation,
 }: RootScreenProps<'RecentlyDeleted'>): ReactElement => {
     const { data: albums, isError, refetch } = useDeletedAlbums();
+    const listPadding = useListPadding();
     const { restoreAlbums } = useAlbumDeletion();
 
     const renderContent = (): ReactElement => {
@@ -35,7 +37,7 @@ export const RecentlyDeletedScreen = ({
         }
         if (!albums) {
             return (
-                <View style={styles.content}>
+                <View style={listPadding}>
                     <SkeletonRows />
                 </View>
             );
@@ -48,15 +50,13 @@ export const RecentlyDeletedScreen = ({
             );
         }
         return (
-            <View style={styles.column}>
+            <>
                 <FlashList
                     data={albums}
                     keyExtractor={({ id }) => id}
-                    contentContainerStyle={styles.content}
+                    contentContainerStyle={listPadding}
                     ListHeaderComponent={
-                        <AppText variant="secondary" style={styles.message}>
-                            {RETENTION_MESSAGE}
-                        </AppText>
+                        <AppText style={styles.message}>{RETENTION_MESSAGE}</AppText>
                     }
                     renderItem={({ item }) => (
                         <AlbumRow
@@ -89,7 +89,7 @@ export const RecentlyDeletedScreen = ({
                         />
                     </BottomBar>
                 )}
-            </View>
+            </>
         );
     };
 
@@ -102,7 +102,5 @@ export const RecentlyDeletedScreen = ({
 };
 
 const styles = StyleSheet.create({
-    column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
-    content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.md },
-    message: { paddingBottom: SPACING.md },
+    message: { paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
 });
