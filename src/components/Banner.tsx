@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
     neutral: 'information-circle-outline',
@@ -37,10 +38,12 @@ export const Banner = ({
     const { colors } = useTheme();
     const iconName = icon ?? TONE_ICONS[tone];
     const actionButton = action && <Button variant="text" {...action} />;
+    const isAlert = tone === 'danger';
+    useAnnouncement(isAlert ? title : null);
     return (
         <Card
-            role={tone === 'danger' ? 'alert' : 'status'}
-            aria-live="polite"
+            role={isAlert ? 'alert' : 'status'}
+            aria-live={isAlert ? undefined : 'polite'}
             isPadded={false}
             style={[styles.banner, tone !== 'neutral' && { borderColor: colors[tone] }]}
         >

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { createThemedStyles, RADIUS, SIZES, SPACING } from '../theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldFrameProps {
     error?: string;
@@ -23,6 +24,7 @@ export const FieldFrame = ({
     children,
 }: FieldFrameProps & { isFocused?: boolean; children: ReactNode }): ReactElement => {
     const styles = useStyles();
+    useAnnouncement(error);
     return (
         <View style={style}>
             <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
@@ -30,13 +32,7 @@ export const FieldFrame = ({
                 {!!trailing && <View style={styles.trailing}>{trailing}</View>}
             </View>
             {!!error && (
-                <AppText
-                    role="alert"
-                    aria-live="polite"
-                    variant="secondary"
-                    color="danger"
-                    style={styles.message}
-                >
+                <AppText role="alert" variant="secondary" color="danger" style={styles.message}>
                     {error}
                 </AppText>
             )}

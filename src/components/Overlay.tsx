@@ -1,10 +1,11 @@
-import { Portal } from '@gorhom/portal';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { ThemeProvider, useTheme } from '../theme';
+import { OverlayPortal } from './OverlayPortal';
 import { useIsTopOverlay } from './OverlayProvider';
+import { useAnnouncement } from './useAnnouncement';
 
 interface OverlayProps {
     role: 'dialog' | 'alertdialog';
@@ -33,6 +34,7 @@ export const Overlay = ({
     const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
     const isTop = useIsTopOverlay(isActive);
+    useAnnouncement(label);
 
     const handleBackPress = useEffectEvent(() => {
         onDismiss();
@@ -51,12 +53,14 @@ export const Overlay = ({
     }, [isActive]);
 
     return (
-        <Portal>
+        <OverlayPortal>
             <ThemeProvider appearance={scheme}>
                 <View
                     role={role}
                     aria-label={label}
                     aria-modal={isTop}
+                    // View, unlike Pressable, does not derive this prop from `aria-modal`.
+                    accessibilityViewIsModal={isTop}
                     importantForAccessibility={isTop ? 'auto' : 'no-hide-descendants'}
                     aria-hidden={!isActive}
                     onAccessibilityEscape={onDismiss}
@@ -79,7 +83,7 @@ export const Overlay = ({
                     {children}
                 </View>
             </ThemeProvider>
-        </Portal>
+        </OverlayPortal>
     );
 };
 

@@ -36,7 +36,7 @@ interface OverlayProviderProps {
 }
 
 /**
- * Hosts sheets, dialogs and toasts. Android ignores `aria-modal`, so this also hides `children`
+ * Hosts sheets, dialogs and toasts. Android has no modal views, so this also hides `children`
  * from TalkBack while an overlay is open.
  */
 export const OverlayProvider = ({ children }: OverlayProviderProps): ReactElement => {

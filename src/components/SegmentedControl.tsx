@@ -40,6 +40,7 @@ export const SegmentedControl = <Value,>({
                                 variant="label"
                                 color={isSelected ? 'background' : 'textMuted'}
                                 isCentered
+                                maxFontSizeMultiplier={1.5}
                             >
                                 {option.label}
                             </AppText>

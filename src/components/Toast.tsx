@@ -1,7 +1,5 @@
-import { Portal } from '@gorhom/portal';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
@@ -9,7 +7,9 @@ import type { ToastRequest } from '../types/feedback';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { useTabBarInset } from './insets';
+import { useKeyboardHeight, useTabBarInset } from './insets';
+import { OverlayPortal } from './OverlayPortal';
+import { useAnnouncement } from './useAnnouncement';
 import { useEnterProgress } from './useEnterProgress';
 
 const SHORT_TIMEOUT_MS = 3_000;
@@ -25,7 +25,7 @@ const ToastPanel = ({ toast, onDismiss }: ToastProps & { toast: ToastRequest }):
     const isError = tone === 'error';
     const timeoutMs = action || isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const styles = useStyles();
-    const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+    const keyboardHeight = useKeyboardHeight();
     const bottom = Math.max(useTabBarInset(), keyboardHeight + SPACING.md);
     const progress = useEnterProgress();
     const slideStyle = useAnimatedStyle(() => ({
@@ -33,15 +33,15 @@ const ToastPanel = ({ toast, onDismiss }: ToastProps & { toast: ToastRequest }):
     }));
 
     const handleTimeout = useEffectEvent(onDismiss);
+    useAnnouncement(message);
     useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(message);
         const timer = setTimeout(() => handleTimeout(), timeoutMs);
         return () => clearTimeout(timer);
-    }, [message, timeoutMs]);
+    }, [timeoutMs]);
 
     // Only the action takes touches, so the toast never blocks a control behind it.
     return (
-        <Portal>
+        <OverlayPortal>
             <Animated.View
                 pointerEvents="box-none"
                 style={[styles.container, { bottom }, slideStyle]}
@@ -68,7 +68,7 @@ const ToastPanel = ({ toast, onDismiss }: ToastProps & { toast: ToastRequest }):
                     )}
                 </View>
             </Animated.View>
-        </Portal>
+        </OverlayPortal>
     );
 };
 

@@ -43,3 +43,4 @@ export * from './TextField';
 export * from './Toast';
 export * from './Toggle';
 export * from './ToggleRow';
+export * from './useAnnouncement';

@@ -1,3 +1,4 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme';
@@ -10,3 +11,7 @@ export const useBottomInset = (): number =>
 
 /** Returns the bottom padding that lets a tab's content scroll clear of the floating tab bar. */
 export const useTabBarInset = (): number => useBottomInset() + TAB_BAR_HEIGHT + SPACING.md;
+
+/** Returns 0 while the keyboard is closed. */
+export const useKeyboardHeight = (): number =>
+    useKeyboardState((state) => (state.isVisible ? state.height : 0));

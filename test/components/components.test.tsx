@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import {
@@ -91,6 +92,14 @@ describe('controls', () => {
         expect(screen.getByRole('alert')).toHaveTextContent('Enter a year.');
         expect(screen.queryByText('Optional')).toBeNull();
     });
+
+    it('announces the error of a TextField', async () => {
+        await render(<TextField label="Price" error="Enter a price." />);
+
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+            'Enter a price.',
+        );
+    });
 });
 
 describe('overlays', () => {
@@ -115,6 +124,33 @@ describe('overlays', () => {
         );
 
         expect(screen.getByRole('heading')).toHaveTextContent('Grade');
+    });
+
+    it('confines VoiceOver to an open Sheet', async () => {
+        await renderOverlay(<Sheet isOpen title="Sort" onClose={jest.fn()} />);
+
+        expect(screen.getByLabelText('Sort')).toHaveProp('accessibilityViewIsModal', true);
+    });
+
+    it('keeps the text typed in a Sheet when an earlier Toast closes', async () => {
+        const LocationField = () => {
+            const [text, setText] = useState('');
+            return <TextField label="Location" value={text} onChangeText={setText} />;
+        };
+        const Overlays = ({ toast }) => (
+            <>
+                <Toast toast={toast} onDismiss={jest.fn()} />
+                <Sheet isOpen title="Set Location" onClose={jest.fn()}>
+                    <LocationField />
+                </Sheet>
+            </>
+        );
+        await renderOverlay(<Overlays toast={{ id: 1, message: 'Saved' }} />);
+        await fireEvent.changeText(screen.getByLabelText('Location'), 'Shelf B');
+
+        await screen.rerender(<Overlays toast={null} />);
+
+        expect(screen.getByLabelText('Location')).toHaveDisplayValue('Shelf B');
     });
 
     it('gives the Android back button to the top overlay only', async () => {
