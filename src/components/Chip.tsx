@@ -38,7 +38,13 @@ export const Chip = ({
         >
             <View style={[styles.chip, isSelected && styles.selected]}>
                 {icon && <Icon name={icon} size={15} color={color} />}
-                <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+                <AppText
+                    variant="label"
+                    color={color}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.5}
+                    style={styles.label}
+                >
                     {label}
                 </AppText>
             </View>

@@ -94,7 +94,12 @@ const SheetPanel = ({
                         <GestureDetector gesture={panGesture}>
                             <View style={styles.header}>
                                 <View style={styles.handle} />
-                                <AppText role="heading" variant="heading" numberOfLines={2}>
+                                <AppText
+                                    role="heading"
+                                    variant="heading"
+                                    numberOfLines={2}
+                                    maxFontSizeMultiplier={1.4}
+                                >
                                     {title}
                                 </AppText>
                             </View>
