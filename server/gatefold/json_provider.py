@@ -1,11 +1,16 @@
-"""Parsing of JSON request bodies."""
+"""JSON bodies of requests and responses."""
 
 from typing import Any, NoReturn
 
 import orjson
-from flask import Request
+from flask import Request, Response
 from flask.json.provider import DefaultJSONProvider
 from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
+
+
+def build_json_response(document: object) -> Response:
+    """Serialize a large body that already has the API's form, without its response model."""
+    return Response(orjson.dumps(document), mimetype="application/json")
 
 
 class ApiRequest(Request):

@@ -27,6 +27,9 @@ _REPLACEMENTS = str.maketrans(
 
 _NON_ALPHANUMERIC_PATTERN = re.compile(r"[^\w ]|_")
 
+_ASCII_SEPARATORS = bytes(code for code in range(128) if not chr(code).isalnum())
+_ASCII_SEPARATOR_TABLE = bytes.maketrans(_ASCII_SEPARATORS, b" " * len(_ASCII_SEPARATORS))
+
 
 def normalize_text(text: str) -> str:
     """Return `text` in lower case, without accents and punctuation, with single spaces.
@@ -34,11 +37,23 @@ def normalize_text(text: str) -> str:
     Apostrophes are removed, "&" becomes "and", and other punctuation separates words. Text that has
     no letter or digit, such as "!!!", keeps its symbols.
     """
+    folded = _fold_characters(text)
+    words = _replace_punctuation(folded).split()
+    return " ".join(words) or "".join(filter(str.isprintable, "".join(folded.split())))
+
+
+def _fold_characters(text: str) -> str:
+    if text.isascii():
+        return text.lower().replace("'", "").replace("`", "")
     # NFKD would turn an acute accent that was typed as an apostrophe into a space.
     decomposed = unicodedata.normalize("NFKD", text.replace("\N{ACUTE ACCENT}", "'")).casefold()
-    folded = unicodedata.normalize("NFC", _IGNORED_CHARACTER_PATTERN.sub("", decomposed))
-    words = _NON_ALPHANUMERIC_PATTERN.sub(_replace_separator, folded.translate(_REPLACEMENTS))
-    return " ".join(words.split()) or "".join(filter(str.isprintable, "".join(folded.split())))
+    return unicodedata.normalize("NFC", _IGNORED_CHARACTER_PATTERN.sub("", decomposed))
+
+
+def _replace_punctuation(text: str) -> str:
+    if text.isascii():  # The common case, for which bytes give the same result much faster.
+        return text.replace("&", " and ").encode().translate(_ASCII_SEPARATOR_TABLE).decode()
+    return _NON_ALPHANUMERIC_PATTERN.sub(_replace_separator, text.translate(_REPLACEMENTS))
 
 
 def _replace_separator(match: re.Match[str]) -> str:

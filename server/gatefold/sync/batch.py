@@ -6,17 +6,7 @@ from uuid import UUID
 
 import orjson
 from psycopg import sql
-from psycopg.types.json import Json
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Text,
-    any_,
-    delete,
-    func,
-    literal,
-    select,
-)
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, func, literal, select
 from sqlalchemy.orm import Session
 
 from gatefold.auth.locking import lock_account
@@ -33,13 +23,23 @@ COPY_STATEMENT = sql.SQL("COPY {} ({}) FROM STDIN").format(
 )
 
 
+def encode_row(row: AlbumRow) -> AlbumRow:
+    """Return `row` with its derived columns, and with its JSON columns as text."""
+    return {
+        **row,
+        **compute_search_columns(row),
+        "byte_count": len(orjson.dumps(row)),
+        "tracks": orjson.dumps(row["tracks"]).decode(),
+        "revision_ids": orjson.dumps(row["revision_ids"]).decode(),
+    }
+
+
 def insert_rows(session: Session, rows: Iterable[AlbumRow]) -> None:
-    """Insert with COPY, which costs PostgreSQL far less than a multi-row upsert."""
+    """Insert with COPY, so that PostgreSQL stores each row while the next ones are encoded."""
     get_values = itemgetter(*COLUMN_NAMES)
     with open_copy(session, COPY_STATEMENT) as copy:
         for row in rows:
-            documents = {name: Json(row[name]) for name in ("tracks", "revision_ids")}
-            copy.write_row(get_values(row | documents))
+            copy.write_row(get_values(encode_row(row)))
 
 
 class AlbumBatch:
@@ -70,12 +70,10 @@ class AlbumBatch:
         self._advance_cursor()
         self._written_rows[version["id"]] = {
             **version,
-            **compute_search_columns(version),
             "owner_id": self._owner_id,
             "server_updated_at": self.cursor,
             "version_stored_at": self.cursor,
             "writer_token_id": writer_token_id,
-            "byte_count": len(orjson.dumps(version)),
             "deleted_at": self._now if version["deleted"] else None,
         }
 

@@ -10,6 +10,7 @@ from gatefold.auth.sockets import notify_other_devices
 from gatefold.clock import UNIX_EPOCH, format_timestamp
 from gatefold.config import MEGABYTE
 from gatefold.database import db
+from gatefold.json_provider import build_json_response
 from gatefold.sync.epoch import get_sync_epoch
 from gatefold.sync.pull import count_remaining_rows, pull_page
 from gatefold.sync.push import push_albums
@@ -70,7 +71,7 @@ def pull_changes(query_data: PullQuery) -> Response:
     if page.cursor > since:
         record_pulled_page(db.session, token.id, since, page.cursor, page.has_more)
         db.session.commit()
-    return Response(orjson.dumps(body), mimetype="application/json")
+    return build_json_response(body)
 
 
 @blueprint.get("/accounts/<uuid:user_id>")

@@ -64,7 +64,7 @@ def reject_missing_fields(field_names: list[str]) -> None:
 
 
 def merge_tracks(pushed_tracks: list[Track], stored_tracks: list[Track]) -> list[Track]:
-    if all(len(track) == len(EMPTY_TRACK) for track in pushed_tracks):
+    if set(map(len, pushed_tracks)) == {len(EMPTY_TRACK)}:  # No track omits a field.
         return pushed_tracks
     stored_by_id = {track["id"]: track for track in stored_tracks}
     tracks = [stored_by_id.get(track["id"], EMPTY_TRACK) | track for track in pushed_tracks]
