@@ -42,12 +42,8 @@ def create_account(session: Session, email: str, password: str) -> Account:
 def authenticate_account(session: Session, email: str, password: str) -> Account | None:
     """Return the account, locked, if the credentials are correct."""
     account = find_account(session, email)
-    if account is None:
-        # Hash anyway, so that the response time does not reveal which emails have an account.
-        hash_password(password)
-        return None
-    password_hash = account.password_hash
-    if not verify_password(password_hash, password):
+    password_hash = account.password_hash if account else None
+    if not verify_password(password_hash, password) or account is None:
         return None
     # A password change that committed during the hashing must not leave a new token behind.
     return account if lock_account(session, account.id).password_hash == password_hash else None

@@ -7,14 +7,17 @@ from sqlalchemy import select
 from gatefold.auth import service as accounts
 from gatefold.auth.models import AccessToken
 from gatefold.auth.passwords import verify_password
-from gatefold.auth.rate_limits import FAILED_PASSWORD_LIMIT
+from gatefold.auth.rate_limits import (
+    FAILED_PASSWORD_LIMIT,
+    limit_failed_form_logins_per_email,
+    limit_requests_per_address,
+)
 from gatefold.auth.tokens import hash_token, issue_token
 from gatefold.database import db
 from gatefold.rate_limits import limiter
 from gatefold.share.viewer import Viewer
 from gatefold.web.forms import PasswordForm, SignInForm
 from gatefold.web.pages import create_page_blueprint
-from gatefold.web.rate_limits import limit_failed_sign_ins_per_email, limit_sign_ins_per_address
 
 # The cookie names an access token by its hash. A password change therefore ends the web session,
 # while the cookie's content is of no use as a bearer token.
@@ -41,8 +44,8 @@ def get_viewer() -> Viewer:
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
-@limit_sign_ins_per_address
-@limit_failed_sign_ins_per_email
+@limit_requests_per_address
+@limit_failed_form_logins_per_email
 def sign_in() -> ResponseReturnValue:
     form = SignInForm()
     is_deletion_next = request.args.get("next") == "delete-account"

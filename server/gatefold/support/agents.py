@@ -27,11 +27,7 @@ def save_agent(session: Session, email: str, password: str) -> Agent:
 
 def authenticate_agent(session: Session, email: str, password: str) -> Agent | None:
     agent = find_agent(session, email)
-    if agent is None:
-        # Hash anyway, so that the response time does not reveal which emails are agents.
-        hash_password(password)
-        return None
-    return agent if verify_password(agent.password_hash, password) else None
+    return agent if verify_password(agent.password_hash if agent else None, password) else None
 
 
 def issue_agent_token(session: Session, agent: Agent) -> str:

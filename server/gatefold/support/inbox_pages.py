@@ -5,6 +5,7 @@ from functools import partial
 from flask import abort, redirect, render_template, request, session, url_for
 from flask.typing import ResponseReturnValue
 
+from gatefold.auth.rate_limits import limit_failed_form_logins_per_email, limit_requests_per_address
 from gatefold.database import db
 from gatefold.live_updates import emit_to_account, emit_to_device
 from gatefold.support import agents, inbox, service
@@ -13,7 +14,6 @@ from gatefold.support.models import Agent, Conversation
 from gatefold.web.forms import SignInForm
 from gatefold.web.headers import allow_own_scripts
 from gatefold.web.pages import create_page_blueprint
-from gatefold.web.rate_limits import limit_failed_sign_ins_per_email, limit_sign_ins_per_address
 
 SESSION_KEY = "agent_token"
 CONVERSATION_RULE = f"/<int(max={2**63 - 1}):conversation_id>"
@@ -56,8 +56,8 @@ def notify_author(conversation: Conversation) -> None:
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
-@limit_sign_ins_per_address
-@limit_failed_sign_ins_per_email
+@limit_requests_per_address
+@limit_failed_form_logins_per_email
 def sign_in() -> ResponseReturnValue:
     form = SignInForm()
     if form.validate_on_submit():

@@ -1,6 +1,6 @@
 import pytest
 
-from gatefold.web.rate_limits import MAX_SIGN_INS_PER_MINUTE
+from gatefold.auth.rate_limits import MAX_SIGN_INS_PER_MINUTE
 from tests.api_client import PASSWORD
 from tests.web.browser import find_texts, sign_in_owner, submit_form
 
@@ -53,6 +53,13 @@ def test_failed_sign_in_limit(anonymous_client, client, excess, expected_status)
         sign_in_owner(anonymous_client, client.email, "wrong")
 
     assert sign_in_owner(anonymous_client, client.email).status_code == expected_status
+
+
+def test_failed_api_logins_count_against_the_web_sign_in(anonymous_client, client):
+    for _ in range(FAILED_PASSWORD_COUNT):
+        client.post("/auth/login", json={"email": client.email, "password": "wrong"})
+
+    assert sign_in_owner(anonymous_client, client.email).status_code == 429
 
 
 def test_sign_in_rate_limit(anonymous_client, client):
