@@ -8,7 +8,6 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
-    Index,
     Row,
     Select,
     Text,
@@ -17,7 +16,6 @@ from sqlalchemy import (
     false,
     func,
     literal,
-    literal_column,
     not_,
     null,
     or_,
@@ -52,20 +50,8 @@ LIST_COLUMNS = (
 )
 PUBLIC_COLUMNS = (*LIST_COLUMNS, Album.list, Album.genre, Album.tracks)
 
-# Only a prefix is indexed, because a whole sort key can exceed the size of a B-tree entry.
-ARTIST_PREFIX = func.left(Album.artist_sort_key, literal_column("16"))
-
-# Serves the counts, and the first pages in artist order, without a scan of the account's rows.
-LIST_INDEX = Index(
-    "ix_albums_viewer",
-    Album.owner_id,
-    Album.list,
-    ARTIST_PREFIX,
-    postgresql_where=IS_LISTED,
-)
-
 SORT_ORDERS: dict[str, ColumnElement[Any]] = {
-    "artist": ARTIST_PREFIX,
+    "artist": Album.artist_sort_key.asc(),
     "title": Album.title_sort_key.asc(),
     "newest": Album.release_year.desc().nulls_last(),
     "oldest": Album.release_year.asc().nulls_last(),
@@ -155,5 +141,6 @@ def _match_owner(owner_id: UUID) -> ColumnElement[bool]:
 
 def _match_words(words: list[str], *columns: InstrumentedAttribute[str]) -> ColumnElement[bool]:
     """Return the condition that each of `words` occurs in one of `columns`."""
-    conditions = [or_(*(func.strpos(column, word) > 0 for column in columns)) for word in words]
-    return and_(*conditions)
+    return and_(
+        *(or_(*(column.contains(word, autoescape=True) for column in columns)) for word in words)
+    )

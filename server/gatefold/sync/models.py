@@ -28,6 +28,18 @@ class Album(Base):
             "custom_cover_key",
             postgresql_where=text("custom_cover_key IS NOT NULL"),
         ),
+        # The web viewer counts, filters and sorts a list from this index alone.
+        Index(
+            "ix_albums_viewer",
+            "owner_id",
+            "list",
+            "artist_sort_key",
+            "release_year",
+            "title_sort_key",
+            "id",
+            postgresql_include=["format"],
+            postgresql_where=text("NOT deleted AND original_album_id IS NULL"),
+        ),
     )
 
     owner_id: Mapped[UUID] = mapped_column(

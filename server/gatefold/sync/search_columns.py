@@ -6,8 +6,8 @@ from typing import Any
 from gatefold.text import normalize_text
 
 DETAIL_FIELDS = ("label", "release_year", "genre", "country", "edition")
-# Normalization can lengthen text many times over, past the size limit of an index entry.
-MAX_SORT_KEY_LENGTH = 100
+# At 4 bytes a character, two keys and the longest album id fit in an index entry of 2,704 bytes.
+MAX_SORT_KEY_LENGTH = 75
 
 
 def compute_search_columns(row: Mapping[str, Any]) -> dict[str, str]:

@@ -11,7 +11,8 @@ def upgrade() -> None:
     op.create_index(
         "ix_albums_viewer",
         "albums",
-        ["owner_id", "list", sa.text("left(artist_sort_key, 16)")],
+        ["owner_id", "list", "artist_sort_key", "release_year", "title_sort_key", "id"],
+        postgresql_include=["format"],
         postgresql_where=sa.text("NOT deleted AND original_album_id IS NULL"),
     )
 

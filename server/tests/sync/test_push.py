@@ -1,4 +1,5 @@
 import json
+from random import Random
 
 import pytest
 
@@ -120,6 +121,14 @@ def test_search_columns_hold_only_public_fields(client, session):
         "the beatles help columbia 1959 jazz pcs 3071 pcs3071",
         "yesterday paul",
     )
+
+
+def test_longest_id_and_names_fit_in_the_viewer_index(client):
+    # Ideographs of 4 bytes in random order, which PostgreSQL cannot compress.
+    text = "".join(map(chr, Random(1).sample(range(0x20000, 0x2A000), 900)))
+    album = build_album(id=text[:500], artist=text[500:700], title=text[700:], format="vinyl")
+
+    assert get_statuses(client.push_albums([album])) == ["accepted"]
 
 
 def test_written_range_spans_the_pushed_rows(client, stored_album):
