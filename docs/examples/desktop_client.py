@@ -31,7 +31,7 @@ class DesktopClient:
         # A real program keeps the token and these values on disk.
         self.albums: dict[str, Record] = {}
         self.errors: dict[str, str] = {}
-        self._pending_ids: set[str] = set()
+        self._pending_changes: dict[str, Record] = {}
         self._cursor: str | None = None
         self._sync_epoch: str | None = None
 
@@ -42,8 +42,9 @@ class DesktopClient:
         if "updatedAt" in album:
             previous_time = datetime.fromisoformat(album["updatedAt"])
             updated_at = max(updated_at, previous_time + timedelta(milliseconds=1))
-        self.albums[album_id] = {**album, **changes, "updatedAt": updated_at.isoformat()}
-        self._pending_ids.add(album_id)
+        changes["updatedAt"] = updated_at.isoformat()
+        self.albums[album_id] = album | changes
+        self._pending_changes[album_id] = self._pending_changes.get(album_id, {}) | changes
         self.errors.pop(album_id, None)
 
     def sync_albums(self) -> None:
@@ -54,12 +55,13 @@ class DesktopClient:
                 return
 
     def _push_albums(self) -> None:
-        albums = [self.albums[album_id] for album_id in self._pending_ids - self.errors.keys()]
+        album_ids = self._pending_changes.keys() - self.errors.keys()
+        albums = [self.albums[album_id] for album_id in album_ids]
         for start in range(0, len(albums), PUSH_BATCH_SIZE):
             body = {"albums": albums[start : start + PUSH_BATCH_SIZE]}
             for result in self._send_request("POST", "/sync/push", json=body)["results"]:
                 if result["status"] == "accepted":
-                    self._pending_ids.remove(result["id"])
+                    del self._pending_changes[result["id"]]
                 else:
                     self.errors[result["id"]] = result["error"]["message"]
 
@@ -69,15 +71,21 @@ class DesktopClient:
             page = self._send_request("GET", "/sync/pull", params={"since": self._cursor})
             previous_epoch, self._sync_epoch = self._sync_epoch, page["syncEpoch"]
             if previous_epoch not in (None, self._sync_epoch):
-                self._cursor, self._pending_ids = None, set(self.albums)
+                self._cursor, self._pending_changes = None, dict(self.albums)
                 return False
             for album in page["albums"]:
                 # An id that contains "~" is a conflict copy, which the user resolves on the phone.
-                if "~" not in album["id"] and album["id"] not in self._pending_ids:
-                    self.albums[album["id"]] = select_known_fields(album)
+                if "~" not in album["id"]:
+                    self._merge_pulled_album(album)
             self._cursor = page["lastPulledAt"]
             if not page["hasMore"]:
                 return True
+
+    def _merge_pulled_album(self, album: Record) -> None:
+        """Apply unsent changes on top, because the next push counts as made from `album`."""
+        changes = self._pending_changes.get(album["id"], {})
+        if not (changes and album["deleted"]):
+            self.albums[album["id"]] = select_known_fields(album) | changes
 
     def _send_request(self, method: str, path: str, **options: Any) -> Any:
         url = self._server_url + path

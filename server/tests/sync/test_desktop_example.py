@@ -70,6 +70,17 @@ def test_rejected_edit_reports_its_error(desktop):
     assert desktop.errors[PHONE_ALBUM["id"]].startswith("rating:")
 
 
+def test_corrected_edit_keeps_a_phone_edit_that_was_pulled_meanwhile(desktop, client):
+    desktop.save_album(PHONE_ALBUM["id"], rating=6)
+    client.push_albums([edit_album(PHONE_ALBUM, notes="Phone")])
+    desktop.sync_albums()
+
+    desktop.save_album(PHONE_ALBUM["id"], rating=5)
+    desktop.sync_albums()
+
+    assert [(album["rating"], album["notes"]) for album in client.pull_albums()] == [(5, "Phone")]
+
+
 def test_albums_are_uploaded_again_after_a_restore(desktop, client, session):
     session.execute(delete(Album))
     rotate_sync_epoch(session)
