@@ -25,7 +25,6 @@ class ProcessGroup(ExitStack):
             "DATABASE_URL": database_url,
             "SECRET_KEY": "test-secret-key",
             "MEDIA_DIRECTORY": str(media_directory),
-            "WEB_CONCURRENCY": "1",
         }
 
     def start_module(self, *arguments: str, pass_fds: Sequence[int] = ()) -> None:
@@ -40,7 +39,7 @@ class ProcessGroup(ExitStack):
         self.enter_context(process)
         self.callback(os.killpg, process.pid, signal.SIGKILL)
 
-    def start_gunicorn(self) -> str:
+    def start_gunicorn(self, *options: str) -> str:
         """Return the server's URL. The socket queues requests until the server accepts them."""
         with socket.create_server(("127.0.0.1", 0)) as listener:
             # gunicorn sets this too late for a connection that is opened while it starts.
@@ -50,6 +49,7 @@ class ProcessGroup(ExitStack):
                 "gunicorn",
                 "--log-level=warning",
                 f"--bind=fd://{descriptor}",
+                *options,
                 "gatefold:create_app()",
                 pass_fds=[descriptor],
             )

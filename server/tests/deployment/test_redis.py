@@ -3,16 +3,14 @@
 import os
 import re
 import secrets
-import socket
 from queue import Queue
 
 import pytest
 import requests
 import socketio
-from aiosmtpd.controller import Controller
-from aiosmtpd.handlers import Message
 from redis import Redis
 
+from tests.deployment.smtp_server import run_smtp_server
 from tests.factories import build_album
 
 REDIS_URL = os.environ.get("REDIS_URL")
@@ -20,15 +18,6 @@ REDIS_URL = os.environ.get("REDIS_URL")
 TIMEOUT_SECONDS = 60
 
 pytestmark = pytest.mark.skipif(not REDIS_URL, reason="REDIS_URL is not set")
-
-
-class QueueingSmtpHandler(Message):
-    def __init__(self):
-        super().__init__()
-        self.messages = Queue()
-
-    def handle_message(self, message):
-        self.messages.put(message)
 
 
 def delete_redis_keys(prefix):
@@ -44,12 +33,8 @@ def post_json(url, body=None, device=None):
 
 @pytest.fixture(scope="module")
 def smtp_server():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    controller = Controller(QueueingSmtpHandler(), "127.0.0.1", port, ready_timeout=TIMEOUT_SECONDS)
-    controller.start()
-    yield controller
-    controller.stop()
+    with run_smtp_server() as server:
+        yield server
 
 
 @pytest.fixture(scope="module")
@@ -59,6 +44,7 @@ def server_urls(process_group, smtp_server):
     process_group.environment.update(
         REDIS_URL=REDIS_URL,
         REDIS_KEY_PREFIX=key_prefix,
+        WEB_CONCURRENCY="1",
         SMTP_HOST=smtp_server.hostname,
         SMTP_PORT=str(smtp_server.port),
         SMTP_SECURITY="none",
