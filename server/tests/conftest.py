@@ -1,4 +1,6 @@
 import secrets
+from contextlib import closing
+from functools import partial
 
 import pytest
 from sqlalchemy import create_engine
@@ -17,8 +19,9 @@ from gatefold import create_app
 from gatefold.auth.models import Account
 from gatefold.auth.service import find_account
 from gatefold.auth.tokens import issue_token
-from gatefold.config import Settings
+from gatefold.config import Settings, get_settings
 from gatefold.database import Base, db, parse_database_url
+from gatefold.rate_limits import limiter
 from gatefold.sync.models import SyncEpoch
 from tests.api_client import PASSWORD, ApiClient
 
@@ -32,6 +35,32 @@ class IsolatedSettings(Settings):
     @classmethod
     def settings_customise_sources(cls, settings_cls, init_settings, **other_sources):
         return (init_settings,)
+
+
+class AppFactory:
+    """Creates the apps of the tests. Flask-Limiter and Celery follow the latest one."""
+
+    def __init__(self, database_url):
+        self._settings = {"database_url": database_url, "secret_key": "test-secret-key"}
+        self._latest_app = None
+        self._default_app = None
+
+    def create_app(self, receipt_verifier=None, mailer=None, **overrides):
+        self.close()
+        app = create_app(IsolatedSettings(**self._settings | overrides), receipt_verifier, mailer)
+        app.testing = True
+        self._latest_app, self._default_app = app, None
+        return app
+
+    def get_default_app(self):
+        """Reuse one app, because a new one compiles every route, template and statement again."""
+        self._default_app = self._default_app or self.create_app()
+        return self._default_app
+
+    def close(self):
+        if self._latest_app:
+            with self._latest_app.app_context():
+                db.engine.dispose()
 
 
 @pytest.fixture(scope="session")
@@ -67,31 +96,26 @@ def mailer():
     return RecordingMailer()
 
 
-@pytest.fixture
-def create_test_app(database_url, session, mailer, tmp_path):
-    """Return a factory of apps. Its keyword arguments override settings."""
-    apps = []
-
-    def create(receipt_verifier=None, mailer=mailer, **overrides):
-        defaults = {
-            "database_url": database_url,
-            "secret_key": "test-secret-key",
-            "media_directory": tmp_path / "media",
-        }
-        app = create_app(IsolatedSettings(**defaults | overrides), receipt_verifier, mailer)
-        app.testing = True
-        apps.append(app)
-        return app
-
-    yield create
-    for app in apps:
-        with app.app_context():
-            db.engine.dispose()
+@pytest.fixture(scope="session")
+def app_factory(database_url):
+    with closing(AppFactory(database_url)) as factory:
+        yield factory
 
 
 @pytest.fixture
-def app(create_test_app):
-    return create_test_app()
+def create_test_app(app_factory, session, mailer, tmp_path):
+    """Return a factory of new apps. Its keyword arguments override settings."""
+    return partial(app_factory.create_app, mailer=mailer, media_directory=tmp_path / "media")
+
+
+@pytest.fixture
+def app(app_factory, session, mailer, tmp_path):
+    """The shared app, with fresh state. A test that modifies an app uses `create_test_app`."""
+    app = app_factory.get_default_app()
+    app.extensions["mailer"] = mailer
+    get_settings(app).media_directory = tmp_path / "media"
+    limiter.reset()
+    return app
 
 
 @pytest.fixture
@@ -103,7 +127,7 @@ def anonymous_client(app):
 def create_client(app, session):
     """Return a factory of signed-in clients. Clients with one `email` share an account."""
 
-    def create(email=None):
+    def create_signed_in_client(email=None):
         email = email or f"{secrets.token_hex(6)}@example.com"
         account = find_account(session, email) or Account(email=email, password_hash=PASSWORD_HASH)
         session.add(account)
@@ -112,7 +136,7 @@ def create_client(app, session):
         session.commit()
         return ApiClient(app, account, token)
 
-    return create
+    return create_signed_in_client
 
 
 @pytest.fixture

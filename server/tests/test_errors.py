@@ -60,7 +60,8 @@ def test_wrong_method_lists_the_allowed_ones(anonymous_client):
     assert "POST" in response.allow
 
 
-def test_unexpected_exception_reveals_no_detail(app):
+def test_unexpected_exception_reveals_no_detail(create_test_app):
+    app = create_test_app()
     app.testing = False
 
     @app.get("/failure")

@@ -2,10 +2,10 @@
 
 from apiflask import APIFlask
 
-from gatefold.catalog.commands import catalog_commands
+from gatefold.catalog.commands import command_group
 from gatefold.catalog.routes import blueprint
 
 
 def init_catalog(app: APIFlask) -> None:
     app.register_blueprint(blueprint)
-    app.cli.add_command(catalog_commands)
+    app.cli.add_command(command_group)

@@ -20,10 +20,10 @@ PARSERS: dict[str, ReleaseParser] = {
     "lookup-result": parse_lookup_result,
 }
 
-catalog_commands = AppGroup("catalog", help="Manage the release catalog.")
+command_group = AppGroup("catalog", help="Manage the release catalog.")
 
 
-@catalog_commands.command("import")
+@command_group.command("import")
 @click.argument("file", type=click.File("rb"))
 @click.option(
     "--format",

@@ -4,16 +4,17 @@ from collections import Counter
 from dataclasses import dataclass, replace
 from typing import Literal, NamedTuple
 
+from gatefold.album_limits import (
+    MAX_PRINTED_NUMBER_LENGTH,
+    MAX_TEXT_LENGTH,
+    MAX_TRACK_COUNT,
+    MAX_TRACK_LENGTH_SEC,
+    MAX_TRACK_TITLE_LENGTH,
+    MAX_URL_LENGTH,
+    MIN_RELEASE_YEAR,
+)
 from gatefold.catalog.barcode import repair_barcode
 from gatefold.clock import get_current_time
-
-MAX_TEXT_LENGTH = 200
-MAX_TRACK_TITLE_LENGTH = 500
-MAX_PRINTED_NUMBER_LENGTH = 20
-MAX_URL_LENGTH = 2_000
-MAX_TRACK_COUNT = 2_000
-MAX_TRACK_LENGTH_SEC = 359_999
-MIN_RELEASE_YEAR = 1900
 
 ReleaseFormat = Literal["cd", "vinyl"]
 

@@ -2,8 +2,9 @@ from typing import Annotated
 
 from pydantic import Field, field_validator
 
+from gatefold.album_limits import MAX_TEXT_LENGTH
 from gatefold.catalog.barcode import extract_barcode_digits, normalize_barcode
-from gatefold.catalog.release import MAX_TEXT_LENGTH, ReleaseFormat
+from gatefold.catalog.release import ReleaseFormat
 from gatefold.schemas import ApiModel
 
 MAX_OFFSET = 5_000

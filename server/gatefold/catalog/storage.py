@@ -24,7 +24,7 @@ MAX_INDEXED_ALIAS_COUNT = 20
 _UNKNOWN_YEAR_SORT_ORDER = 9_999
 _SECONDARY_SORT_OFFSET = 10_000
 
-# Writers take turns, so that the counts of an album are exact. Readers are not blocked.
+# Writers are serialized, so that the counts of an album are exact. Readers are not blocked.
 _LOCK_CATALOG = text("SELECT pg_advisory_xact_lock(hashtext('catalog'))")
 
 # Every search scans the pending entries of a GIN index. With the default of 4 MB, searches are many

@@ -20,7 +20,7 @@ blueprint = create_page_blueprint("shared", __name__, url_prefix="/s/<slug>")
 def get_viewer(slug: str) -> Viewer:
     account = find_sharing_account(db.session, slug)
     if account is None:
-        abort(UNAVAILABLE_PAGE.render(404))
+        abort(UNAVAILABLE_PAGE.render_response(404))
     return Viewer(account, slug)
 
 

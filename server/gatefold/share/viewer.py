@@ -63,9 +63,9 @@ class Viewer:
     def render_list(self) -> Response:
         query = ListQuery.model_validate(request.args.to_dict())
         if len(query.q) > MAX_SEARCH_LENGTH:
-            return LONG_SEARCH_PAGE.render(400)
+            return LONG_SEARCH_PAGE.render_response(400)
         page = get_album_page(db.session, self.owner, query)
-        return self._render(
+        return self._render_page(
             "share/list.html",
             query,
             albums=self._build_tiles(page, query),
@@ -79,8 +79,8 @@ class Viewer:
             db.session, self.owner.id, album_id, include_personal_fields=self.is_owner
         )
         if album is None:
-            return make_response(self._render("share/missing_album.html", query), 404)
-        return self._render(
+            return make_response(self._render_page("share/missing_album.html", query), 404)
+        return self._render_page(
             "share/album.html",
             query,
             album=album,
@@ -124,7 +124,7 @@ class Viewer:
     def _build_list_url(self, query: ListQuery, page: int = 1, **changes: Any) -> str:
         return self.build_url("show_list", **query.build_parameters(page=page, **changes))
 
-    def _render(self, template_name: str, query: ListQuery, **context: Any) -> Response:
+    def _render_page(self, template_name: str, query: ListQuery, **context: Any) -> Response:
         html = render_template(
             template_name,
             viewer=self,

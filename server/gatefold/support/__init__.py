@@ -8,4 +8,4 @@ from gatefold.support import commands, inbox_pages, routes
 def init_support(app: APIFlask) -> None:
     app.register_blueprint(routes.blueprint)
     app.register_blueprint(inbox_pages.blueprint)
-    app.cli.add_command(commands.group)
+    app.cli.add_command(commands.command_group)

@@ -1,25 +1,25 @@
 """The `flask support` commands."""
 
 import click
-from email_validator import EmailNotValidError, validate_email
 from flask.cli import AppGroup
 
+from gatefold.auth.schemas import validate_email
 from gatefold.database import db
 from gatefold.support.agents import find_agent, save_agent
 
 MIN_PASSWORD_LENGTH = 12
 
-group = AppGroup("support", help="Manage support agents.")
+command_group = AppGroup("support", help="Manage support agents.")
 
 
-@group.command("create-agent")
+@command_group.command("create-agent")
 @click.argument("email")
 @click.password_option()
 def create_agent(email: str, password: str) -> None:
     """Create the agent EMAIL, or reset its password and sign it out everywhere."""
     try:
-        validate_email(email.strip(), check_deliverability=False)
-    except EmailNotValidError as error:
+        validate_email(email)
+    except ValueError as error:
         raise click.BadParameter(str(error), param_hint="EMAIL") from error
     if len(password) < MIN_PASSWORD_LENGTH:
         message = f"must have at least {MIN_PASSWORD_LENGTH} characters"
@@ -29,7 +29,7 @@ def create_agent(email: str, password: str) -> None:
     click.echo(f"{agent.email} can sign in at /inbox.")
 
 
-@group.command("delete-agent")
+@command_group.command("delete-agent")
 @click.argument("email")
 def delete_agent(email: str) -> None:
     """Remove the access of the agent EMAIL. Its replies stay in their conversations."""

@@ -5,14 +5,20 @@ from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field, StrictInt, StringConstraints
 
+from gatefold.album_limits import (
+    MAX_PRINTED_NUMBER_LENGTH,
+    MAX_TEXT_LENGTH,
+    MAX_TRACK_LENGTH_SEC,
+    MAX_TRACK_TITLE_LENGTH,
+    MAX_URL_LENGTH,
+    MIN_RELEASE_YEAR,
+)
 from gatefold.catalog.barcode import extract_barcode_digits, normalize_barcode
 from gatefold.clock import get_current_time
 from gatefold.schemas import StorableText
 
 MAX_ALBUM_ID_LENGTH = 500
 MAX_REVISION_COUNT = 20
-MAX_TRACK_COUNT = 2000
-MIN_RELEASE_YEAR = 1900
 
 
 def validate_barcode(text: str) -> str:
@@ -37,15 +43,15 @@ AlbumFormat = Literal["cd", "vinyl"]
 Grade = Literal["M", "NM", "VG+", "VG", "G+", "G", "F", "P"]
 
 AlbumId = Annotated[StorableText, Field(min_length=1, max_length=MAX_ALBUM_ID_LENGTH)]
-TrackId = Annotated[StorableText, Field(min_length=1, max_length=200)]
+TrackId = Annotated[StorableText, Field(min_length=1, max_length=MAX_TEXT_LENGTH)]
 RevisionId = Annotated[StorableText, Field(min_length=1, max_length=64)]
 RevisionIds = Annotated[list[RevisionId], Field(max_length=MAX_REVISION_COUNT)]
 
 RequiredText = Annotated[StorableText, StringConstraints(strip_whitespace=True, min_length=1)]
-Name = Annotated[RequiredText, Field(max_length=200)]
-ShortText = Annotated[StorableText, Field(max_length=200)]
+Name = Annotated[RequiredText, Field(max_length=MAX_TEXT_LENGTH)]
+ShortText = Annotated[StorableText, Field(max_length=MAX_TEXT_LENGTH)]
 Notes = Annotated[StorableText, Field(max_length=10_000)]
-CoverUrl = Annotated[StorableText, Field(max_length=2000)]
+CoverUrl = Annotated[StorableText, Field(max_length=MAX_URL_LENGTH)]
 # The cover need not exist, but devices use its key as a file name.
 CoverKey = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-][A-Za-z0-9._-]{0,127}$")]
 Barcode = Annotated[str, Field(max_length=32), AfterValidator(validate_barcode)]
@@ -56,7 +62,7 @@ Rating = Annotated[StrictInt, Field(ge=0, le=5)]
 Price = Annotated[str, Field(pattern=r"^[0-9]{1,9}(\.[0-9]{1,3})?$")]
 Currency = Annotated[str, Field(pattern=r"^[A-Z]{3}$")]
 
-TrackTitle = Annotated[RequiredText, Field(max_length=500)]
+TrackTitle = Annotated[RequiredText, Field(max_length=MAX_TRACK_TITLE_LENGTH)]
 TrackOrdinal = Annotated[StrictInt, Field(ge=1, le=9999)]
-TrackLength = Annotated[StrictInt, Field(ge=0, le=359_999)]
-PrintedNumber = Annotated[StorableText, Field(max_length=20)]
+TrackLength = Annotated[StrictInt, Field(ge=0, le=MAX_TRACK_LENGTH_SEC)]
+PrintedNumber = Annotated[StorableText, Field(max_length=MAX_PRINTED_NUMBER_LENGTH)]

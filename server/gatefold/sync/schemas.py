@@ -10,6 +10,7 @@ from pydantic import ConfigDict, Field, SkipValidation, StrictBool, with_config
 from pydantic.alias_generators import to_camel
 from typing_extensions import TypedDict
 
+from gatefold.album_limits import MAX_TRACK_COUNT
 from gatefold.errors import ErrorDetail
 from gatefold.schemas import ApiModel, Timestamp
 from gatefold.sync import fields
@@ -33,9 +34,7 @@ class PushedTrack(TypedDict, total=False):
     artist: fields.ShortText | None
 
 
-PushedTracks = Annotated[
-    list[PushedTrack], Field(max_length=fields.MAX_TRACK_COUNT, fail_fast=True)
-]
+PushedTracks = Annotated[list[PushedTrack], Field(max_length=MAX_TRACK_COUNT, fail_fast=True)]
 
 
 @use_camel_case

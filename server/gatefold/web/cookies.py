@@ -2,11 +2,11 @@
 
 from datetime import timedelta
 
-from flask import Flask
+from flask import Flask, request
 from flask.sessions import SecureCookieSessionInterface
 from flask_wtf import CSRFProtect
 
-from gatefold.urls import build_public_url
+from gatefold.config import get_settings
 
 SESSION_LIFETIME = timedelta(days=14)
 
@@ -16,7 +16,7 @@ csrf = CSRFProtect()
 class PageSessionInterface(SecureCookieSessionInterface):
     def get_cookie_secure(self, app: Flask) -> bool:
         """Restrict the cookie to HTTPS whenever the pages are served over it."""
-        return build_public_url("/").startswith("https://")
+        return (get_settings(app).public_url or request.scheme).startswith("https")
 
 
 def init_cookies(app: Flask) -> None:

@@ -17,7 +17,7 @@ class ErrorPage(NamedTuple):
     title: str
     description: str
 
-    def render(self, status_code: int) -> Response:
+    def render_response(self, status_code: int) -> Response:
         html = render_template("web/error.html", **self._asdict())
         return add_security_headers(make_response(html, status_code))
 
@@ -33,13 +33,13 @@ ERROR_PAGES = {
 def render_http_error(error: HTTPException) -> Response:
     status_code = error.code or 500
     if isinstance(error, CSRFError):
-        return EXPIRED_FORM_PAGE.render(status_code)
-    return ERROR_PAGES.get(status_code, DEFAULT_ERROR_PAGE).render(status_code)
+        return EXPIRED_FORM_PAGE.render_response(status_code)
+    return ERROR_PAGES.get(status_code, DEFAULT_ERROR_PAGE).render_response(status_code)
 
 
 def render_database_outage(error: Exception) -> Response:
     current_app.logger.error("The database is unavailable: %s", error)
-    return DEFAULT_ERROR_PAGE.render(503)
+    return DEFAULT_ERROR_PAGE.render_response(503)
 
 
 def handle_unknown_path(error: HTTPException) -> Response:

@@ -29,13 +29,13 @@ def build_archive(contents_by_name):
 
 @pytest.fixture
 def run_import(app, tmp_path):
-    def run(content, *options):
+    def run_command(content, *options):
         path = tmp_path / "releases"
         path.write_bytes(content)
         arguments = ["catalog", "import", str(path), *options]
         return app.test_cli_runner().invoke(args=arguments, catch_exceptions=False)
 
-    return run
+    return run_command
 
 
 def test_counts_imported_skipped_and_malformed_lines(run_import):

@@ -17,13 +17,13 @@ def open_shared_page(anonymous_client, share_path):
 
 @pytest.fixture
 def add_album(client):
-    def add(**overrides):
+    def push_album(**overrides):
         album = build_album(**overrides)
         (result,) = client.push_albums([album])
         assert result["status"] == "accepted", result
         return album
 
-    return add
+    return push_album
 
 
 @pytest.fixture

@@ -11,12 +11,12 @@ from tests.support.actions import AGENT_EMAIL, sign_in_agent
 def create_device(app):
     """Return a factory of signed-out clients, each with its own device token."""
 
-    def create():
+    def create_device_client():
         device = app.test_client()
         device.token = device.environ_base["HTTP_X_DEVICE_TOKEN"] = secrets.token_urlsafe()
         return device
 
-    return create
+    return create_device_client
 
 
 @pytest.fixture

@@ -33,7 +33,7 @@ def test_password_length_limit(run_command, excess, expected_exit_code):
 
 
 def test_invalid_email_is_refused(run_command):
-    assert "@-sign" in run_command("create-agent", "agent", "--password", PASSWORD).output
+    assert "valid email" in run_command("create-agent", "agent", "--password", PASSWORD).output
 
 
 def test_password_reset_ends_the_agents_sessions(run_command, agent_browser):

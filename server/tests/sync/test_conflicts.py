@@ -7,13 +7,13 @@ from tests.factories import build_album, build_track, edit_album
 
 @pytest.fixture(params=["winner first", "loser first"])
 def push_both(request, client, second_device):
-    def push(winner, loser):
+    def push_versions(winner, loser):
         first, second = (winner, loser) if request.param == "winner first" else (loser, winner)
         client.push_albums([first])
         second_device.push_albums([second])
         return client.pull_albums()
 
-    return push
+    return push_versions
 
 
 def build_expected_copy(loser):

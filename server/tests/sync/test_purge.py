@@ -13,22 +13,22 @@ from tests.factories import build_album, build_image, build_track, edit_album
 def advance_days(session):
     """Return a function that ages the stored deletions and covers."""
 
-    def advance(day_count):
+    def advance_clock(day_count):
         age = timedelta(days=day_count)
         session.execute(update(Album).values(deleted_at=Album.deleted_at - age))
         session.execute(update(Cover).values(last_referenced_at=Cover.last_referenced_at - age))
         session.commit()
 
-    return advance
+    return advance_clock
 
 
 @pytest.fixture
 def purge_after(app, advance_days):
-    def purge(days):
+    def run_purge(days):
         advance_days(days)
         return app.test_cli_runner().invoke(args=["sync", "purge"], catch_exceptions=False).output
 
-    return purge
+    return run_purge
 
 
 @pytest.fixture

@@ -45,7 +45,7 @@ class NameQuery:
 
     def match_name(self, target: Field) -> str:
         """Return a tsquery for the albums whose whole `target` is this name."""
-        return match_any(_quote(target.format_key_lexeme(key)) for key in self.keys)
+        return match_any(_quote_lexeme(target.format_key_lexeme(key)) for key in self.keys)
 
     def match_whole_terms(self, target: Field) -> str:
         """Return a tsquery for the albums that have every term in `target`."""
@@ -60,11 +60,15 @@ class NameQuery:
         *leading_terms, last_term = self.terms
         clauses = [self._match_term(term, targets) for term in leading_terms if term in terms]
         if last_term in terms:
-            prefixes = [f"{_quote(target.format_term_lexeme(last_term))}:*" for target in targets]
+            prefixes = [
+                f"{_quote_lexeme(target.format_term_lexeme(last_term))}:*" for target in targets
+            ]
             clauses.append(match_any([*prefixes, self._match_term(last_term, targets)]))
         alternatives = [match_all(clauses), *map(self.match_name, targets)]
         if len(key := self.keys[0]) >= MIN_COMPLETED_KEY_LENGTH:
-            alternatives += [f"{_quote(target.format_key_lexeme(key))}:*" for target in targets]
+            alternatives += [
+                f"{_quote_lexeme(target.format_key_lexeme(key))}:*" for target in targets
+            ]
         return match_any(alternatives)
 
     def _match_term(self, term: str, targets: Iterable[Field]) -> str:
@@ -73,7 +77,7 @@ class NameQuery:
             # One typed word can be a whole name, as in "acdc back in black".
             lexemes.append(target.format_key_lexeme(term))
             lexemes += map(target.format_term_lexeme, self.list_spellings(term))
-        return match_any(map(_quote, lexemes))
+        return match_any(map(_quote_lexeme, lexemes))
 
 
 SearchQuery = Mapping[Field, NameQuery]
@@ -92,6 +96,6 @@ def match_any(clauses: Iterable[str]) -> str:
     return f"({' | '.join(clauses)})"
 
 
-def _quote(lexeme: str) -> str:
+def _quote_lexeme(lexeme: str) -> str:
     escaped = lexeme.replace("\\", "\\\\").replace("'", "''")
     return f"'{escaped}'"
