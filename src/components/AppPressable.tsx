@@ -13,7 +13,7 @@ export const AppPressable = ({ style, ...pressableProps }: AppPressableProps): R
         style={({ pressed }) => [
             style,
             pressed && styles.pressed,
-            pressableProps.disabled && styles.disabled,
+            pressableProps.disabled && !pressableProps['aria-busy'] && styles.disabled,
         ]}
     />
 );

@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { TYPOGRAPHY, useTheme } from '../theme';
 
@@ -16,6 +16,8 @@ export const AppTextInput = ({ style, ...inputProps }: AppTextInputProps): React
         <TextInput
             keyboardAppearance={scheme}
             placeholderTextColor={colors.textMuted}
+            // iOS tints the cursor with this color. Android fills the selection with it as it is.
+            selectionColor={Platform.select({ ios: colors.accent })}
             cursorColor={colors.accent}
             selectionHandleColor={colors.accent}
             {...inputProps}

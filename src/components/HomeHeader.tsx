@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme';
 import { AppPressable } from './AppPressable';
@@ -8,10 +8,9 @@ import { AppText } from './AppText';
 import { HelpButton } from './HelpButton';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export const HOME_HEADER_HEIGHT = 76;
-
-const COMPACT_WINDOW_WIDTH = 350;
 
 interface HomeHeaderProps {
     title: string;
@@ -29,7 +28,7 @@ export const HomeHeader = ({
     subtitleAction,
 }: HomeHeaderProps): ReactElement => {
     const navigation = useNavigation();
-    const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+    const isNarrow = useIsNarrowWindow();
     const subtitleText = (
         <AppText variant="secondary" isTabular>
             {subtitle}
@@ -41,7 +40,7 @@ export const HomeHeader = ({
                 <Pressable accessible={false} tabIndex={-1} onPress={onTitlePress}>
                     <AppText
                         role="heading"
-                        variant={isCompact ? 'heading' : 'title'}
+                        variant={isNarrow ? 'heading' : 'title'}
                         numberOfLines={1}
                         adjustsFontSizeToFit
                         maxFontSizeMultiplier={1.3}

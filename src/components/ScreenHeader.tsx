@@ -6,6 +6,7 @@ import { SPACING } from '../theme';
 import { AppText } from './AppText';
 import { HelpButton } from './HelpButton';
 import { IconButton } from './IconButton';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const LEADING_BUTTONS = {
     back: { icon: 'arrow-back', label: 'Back' },
@@ -31,6 +32,7 @@ export const ScreenHeader = ({
     actions,
 }: ScreenHeaderProps): ReactElement => {
     const navigation = useNavigation();
+    const isNarrow = useIsNarrowWindow();
     return (
         <View style={styles.header}>
             <IconButton
@@ -42,7 +44,7 @@ export const ScreenHeader = ({
                 {!center && !!title && (
                     <AppText
                         role="heading"
-                        variant="heading"
+                        variant={isNarrow ? 'subheading' : 'heading'}
                         numberOfLines={2}
                         maxFontSizeMultiplier={1.4}
                     >

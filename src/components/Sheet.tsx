@@ -14,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, RADIUS, SIZES, SPACING, SPRING_CONFIG } from '../theme';
 import { AppText } from './AppText';
 import { BottomBar } from './BottomBar';
+import { useBottomInset } from './insets';
 import { Overlay } from './Overlay';
 
 const EXIT_DURATION_MS = 180;
@@ -43,6 +44,7 @@ const SheetPanel = ({
 }: Required<SheetProps>): ReactElement => {
     const styles = useStyles();
     const { top } = useSafeAreaInsets();
+    const paddingBottom = useBottomInset();
     const progress = useSharedValue(0);
     const panelHeight = useSharedValue(useWindowDimensions().height);
 
@@ -108,7 +110,7 @@ const SheetPanel = ({
                             scrollsToTop={false}
                             alwaysBounceVertical={false}
                             keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={styles.content}
+                            contentContainerStyle={[styles.content, { paddingBottom }]}
                         >
                             {children}
                         </ScrollView>
@@ -135,7 +137,7 @@ const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({
         container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
         slider: { flexShrink: 1, width: '100%', maxWidth: SIZES.maxContentWidth },
-        panel: { flexShrink: 1, gap: 0, paddingTop: 0, paddingHorizontal: 0 },
+        panel: { flexShrink: 1, gap: 0, paddingTop: 0, paddingBottom: 0, paddingHorizontal: 0 },
         header: { gap: SPACING.lg, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.md },
         handle: {
             alignSelf: 'center',

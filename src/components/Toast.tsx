@@ -92,7 +92,7 @@ const useStyles = createThemedStyles((colors) =>
             paddingHorizontal: SPACING.lg,
             borderRadius: RADIUS.card,
             backgroundColor: colors.surface,
-            boxShadow: `0 0 0 1px ${colors.border}, 0 8px 24px ${colors.shadow}`,
+            boxShadow: `0 0 0 1px ${colors.inactive}, 0 8px 24px ${colors.shadow}`,
             pointerEvents: 'box-none',
         },
         content: {
