@@ -11,7 +11,11 @@ export default ({ config }: ConfigContext): ConfigContext['config'] => {
     return {
         ...config,
         // Not in app.json, because dev/ shares that file and has another project root.
-        plugins: [...(config.plugins ?? []), './plugins/withAndroidBackupRules.ts'],
+        plugins: [
+            ...(config.plugins ?? []),
+            ['./plugins/withAndroidAccentColor.ts', { light: '#b4480a', dark: '#ffa53d' }],
+            './plugins/withAndroidBackupRules.ts',
+        ],
         extra: { apiUrl },
     };
 };

@@ -22,6 +22,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './insets';
+export * from './LightStatusBar';
 export * from './ListRow';
 export * from './options';
 export * from './OptionSheet';
