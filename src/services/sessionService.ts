@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../types/services';
 import type { Account, Session } from '../types/session';
+import { logError } from '../utils/errors';
 import type { Database, SqlExecutor } from './database/database';
 import { defineStoredValue } from './database/storedValue';
 
@@ -25,7 +26,9 @@ export const createSessionService = (
     async loadSession() {
         const account = await storedAccount.read(database.executor);
         // The iOS keychain outlives an uninstall, so a token counts only with a stored account.
-        return { account, token: account && (await secretStorage.getItem(TOKEN_KEY)) };
+        // An unreadable token is an expired sign-in: it must not keep the albums from opening.
+        const token = account && (await secretStorage.getItem(TOKEN_KEY).catch(logError));
+        return { account, token: token ?? null };
     },
     updateAccount: (account) =>
         database.runTransaction(async (transaction) => {

@@ -134,7 +134,7 @@ it('attaches the previewed diagnostics to one message', async () => {
 it('sends a refused message again on request', async () => {
     const { thread } = await openRefusedMessage();
 
-    await pressButton('Try Again');
+    await pressButton('Retry');
 
     await waitFor(() => expect(thread).toMatchObject([{ body: 'Hello' }]));
 });

@@ -63,7 +63,7 @@ it('loads the price again after the store was unavailable', async () => {
     await screen.findByText("Couldn't reach the store");
     await setOutcome('success');
 
-    await pressButton('Try Again');
+    await pressButton('Retry');
 
     expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeEnabled();
 });
@@ -116,7 +116,7 @@ it('offers a retry, and no second purchase, while the receipt is unverified', as
     expect(screen.queryByText(BUY_LABEL)).toBeNull();
 
     network.handlers = {};
-    await pressButton('Try Again');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Gatefold is unlocked')).toBeVisible();
 });

@@ -83,7 +83,7 @@ describe('camera', () => {
         await openScanner();
         await fireEvent(await screen.findByTestId('camera'), 'mountError', { message: 'In use' });
 
-        await pressButton('Try Again');
+        await pressButton('Retry');
 
         expect(await screen.findByTestId('camera')).toBeOnTheScreen();
     });

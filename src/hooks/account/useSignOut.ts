@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { readSyncSummary } from '../../services/sync/syncSummary';
 import type { ConfirmationRequest } from '../../types/feedback';
 import { formatCount } from '../../utils/labels';
 import { useFeedback } from '../useFeedback';
@@ -26,14 +25,14 @@ const buildConfirmation = (unsentCount: number): ConfirmationRequest => ({
 });
 
 export const useSignOut = (): SignOut => {
-    const { account, database } = useRuntime();
+    const { account } = useRuntime();
     const { requestConfirmation, showToast, showError } = useFeedback();
 
     const { mutate, isPending } = useMutation({
         async mutationFn() {
             await account.syncNow();
-            const { pendingCount } = await readSyncSummary(database.executor);
-            if (await requestConfirmation(buildConfirmation(pendingCount))) {
+            const unsentCount = await account.countUnsentChanges();
+            if (await requestConfirmation(buildConfirmation(unsentCount))) {
                 await account.signOut();
                 showToast({ message: 'Signed out' });
             }

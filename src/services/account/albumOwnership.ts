@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Account } from '../../types/session';
+import { isAnyOf } from '../database/bulkStatements';
 import type { SqlExecutor } from '../database/database';
 import { albumListings } from '../database/schema/albumListings';
 import { albums } from '../database/schema/albums';
@@ -17,7 +18,16 @@ export interface AlbumOwner extends Pick<Account, 'userId' | 'email'> {
 
 const storedPreviousOwner = defineStoredValue<AlbumOwner>('previousOwner');
 
-const IS_UNCHANGED_SINCE_SYNC = eq(albums.syncedRevisionId, CURRENT_REVISION_ID);
+/** Builds the condition that the last owner holds a row as it is, including its photo. */
+const buildUnchangedCondition = (unsentCoverKeys: string[]): SQL | undefined =>
+    and(
+        eq(albums.syncedRevisionId, CURRENT_REVISION_ID),
+        or(isNull(albums.customCoverKey), not(isAnyOf(albums.customCoverKey, unsentCoverKeys))),
+    );
+
+/** True for a live album, and for a live conflict copy of one. */
+const JOINS_ACCOUNT = sql`NOT ${albums.deleted} AND (${albums.originalAlbumId} IS NULL
+    OR ${albums.originalAlbumId} IN (SELECT id FROM ${albumListings}))`;
 
 /** Returns the owner for `account`, or without an account the one at the last Sign Out. */
 export const readLastOwner = async (
@@ -31,28 +41,38 @@ export const readLastOwner = async (
     return { userId: account.userId, email: account.email, syncEpoch: cursor?.syncEpoch ?? null };
 };
 
-export const countUnchangedAlbums = async (executor: SqlExecutor): Promise<number> =>
+export const countUnchangedAlbums = async (
+    executor: SqlExecutor,
+    unsentCoverKeys: string[],
+): Promise<number> =>
     executor.$count(
         albums,
-        and(IS_UNCHANGED_SINCE_SYNC, eq(albums.deleted, false), isNull(albums.originalAlbumId)),
+        and(
+            buildUnchangedCondition(unsentCoverKeys),
+            eq(albums.deleted, false),
+            isNull(albums.originalAlbumId),
+        ),
     );
 
 /** Erases the rows that the last owner holds as they are. No deletion is recorded or synced. */
-export const removeUnchangedAlbums = async (transaction: SqlExecutor): Promise<void> => {
-    const albumIds = transaction
-        .select({ id: albums.id })
-        .from(albums)
-        .where(IS_UNCHANGED_SINCE_SYNC);
+export const removeUnchangedAlbums = async (
+    transaction: SqlExecutor,
+    unsentCoverKeys: string[],
+): Promise<void> => {
+    const isUnchanged = buildUnchangedCondition(unsentCoverKeys);
+    const albumIds = transaction.select({ id: albums.id }).from(albums).where(isUnchanged);
     await transaction.delete(albumListings).where(inArray(albumListings.id, albumIds));
-    await transaction.delete(albums).where(IS_UNCHANGED_SINCE_SYNC);
+    await transaction.delete(albums).where(isUnchanged);
 };
 
-/** Keeps every album and cover file, and drops their link to `account`. */
+/**
+ * Keeps every album and cover file, and drops their link to `account`. `syncedRevisionId` and
+ * `synced_covers` remain until the next sign-in, which needs to know what `account` holds.
+ */
 export const detachAlbums = async (transaction: SqlExecutor, account: Account): Promise<void> => {
     await storedPreviousOwner.write(transaction, await readLastOwner(transaction, account));
     await storedCursor.write(transaction, null);
     await transaction.update(albums).set({ ownerId: null, syncState: 'local', syncError: null });
-    await transaction.delete(syncedCovers);
     await transaction.delete(duplicateCandidates);
 };
 
@@ -68,9 +88,10 @@ export const attachAlbums = async (
     const isSameOwner = (await storedPreviousOwner.read(transaction))?.userId === ownerId;
     await transaction.update(albums).set({
         ownerId,
-        syncState: sql`CASE WHEN ${albums.deleted} THEN 'local' ELSE 'pending' END`,
+        syncState: sql`CASE WHEN ${JOINS_ACCOUNT} THEN 'pending' ELSE 'local' END`,
         ...(!isSameOwner && { syncedRevisionId: null }),
     });
+    await transaction.delete(syncedCovers);
     await recordDuplicateCandidates(transaction);
     await storedPreviousOwner.write(transaction, null);
     await storedCursor.write(transaction, {

@@ -1,7 +1,8 @@
-import { and, isNotNull, ne, notInArray } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, notInArray, type SQL } from 'drizzle-orm';
 
 import { splitIntoChunks } from '../../utils/array';
-import { ApiError } from '../../utils/errors';
+import { hasRefusalStatus } from '../../utils/errors';
+import type { CoverService } from '../covers/coverService';
 import { isAnyOf, upsertRows } from '../database/bulkStatements';
 import type { SqlExecutor } from '../database/database';
 import { albums } from '../database/schema/albums';
@@ -12,9 +13,6 @@ const MAX_CONCURRENT_DOWNLOADS = 3;
 /** Too large or over the quota, an unsupported type, and not an image. */
 const FINAL_UPLOAD_STATUSES = [413, 415, 422];
 
-const hasStatus = (error: unknown, statuses: number[]): error is ApiError =>
-    error instanceof ApiError && error.refusal !== null && statuses.includes(error.refusal.status);
-
 /** Queues the covers `keys`: one that has a file is uploaded, and any other is downloaded. */
 export const markCoversUnsynced = async (executor: SqlExecutor, keys: string[]): Promise<void> => {
     await executor.delete(syncedCovers).where(isAnyOf(syncedCovers.key, keys));
@@ -24,19 +22,39 @@ export const requeueRejectedCovers = async (executor: SqlExecutor): Promise<void
     await executor.delete(syncedCovers).where(isNotNull(syncedCovers.error));
 };
 
-const listUnsyncedKeys = async (executor: SqlExecutor): Promise<string[]> => {
-    const syncedKeys = executor.select({ key: syncedCovers.key }).from(syncedCovers);
+const listCoverKeys = async (
+    executor: SqlExecutor,
+    condition: SQL | undefined,
+): Promise<string[]> => {
     const rows = await executor
         .selectDistinct({ key: albums.customCoverKey })
         .from(albums)
-        .where(
-            and(
-                isNotNull(albums.customCoverKey),
-                ne(albums.syncState, 'local'),
-                notInArray(albums.customCoverKey, syncedKeys),
-            ),
-        );
+        .where(and(isNotNull(albums.customCoverKey), condition));
     return rows.flatMap(({ key }) => key ?? []);
+};
+
+/** Lists the photos of undeleted rows that have a file here and that the server has not accepted. */
+export const listUnsentCoverKeys = async (
+    executor: SqlExecutor,
+    covers: CoverService,
+): Promise<string[]> => {
+    const acceptedKeys = executor
+        .select({ key: syncedCovers.key })
+        .from(syncedCovers)
+        .where(isNull(syncedCovers.error));
+    const isUnsent = and(
+        eq(albums.deleted, false),
+        notInArray(albums.customCoverKey, acceptedKeys),
+    );
+    return (await listCoverKeys(executor, isUnsent)).filter(covers.hasCustomCover);
+};
+
+const listUnsyncedKeys = (executor: SqlExecutor): Promise<string[]> => {
+    const syncedKeys = executor.select({ key: syncedCovers.key }).from(syncedCovers);
+    return listCoverKeys(
+        executor,
+        and(ne(albums.syncState, 'local'), notInArray(albums.customCoverKey, syncedKeys)),
+    );
 };
 
 const saveTransferResult = (run: SyncRun, key: string, error: string | null): Promise<void> =>
@@ -57,7 +75,7 @@ const uploadCover = async (run: SyncRun, key: string): Promise<void> => {
         );
         await saveTransferResult(run, key, null);
     } catch (error) {
-        if (!hasStatus(error, FINAL_UPLOAD_STATUSES)) {
+        if (!hasRefusalStatus(error, FINAL_UPLOAD_STATUSES)) {
             throw error;
         }
         await saveTransferResult(run, key, error.message);
@@ -77,7 +95,7 @@ const downloadCover = async (run: SyncRun, key: string): Promise<void> => {
         await saveTransferResult(run, key, null);
     } catch (error) {
         // The device that has the photo may upload it later, so the next sync tries again.
-        if (!hasStatus(error, [404])) {
+        if (!hasRefusalStatus(error, [404])) {
             throw error;
         }
     }

@@ -6,6 +6,8 @@ import {
     readLastOwner,
     removeUnchangedAlbums,
 } from '../../services/account/albumOwnership';
+import { listUnsentCoverKeys } from '../../services/sync/coverSync';
+import { readSyncSummary } from '../../services/sync/syncSummary';
 import type {
     AccountSwitchChoice,
     AccountSwitchPrompt,
@@ -30,13 +32,15 @@ export interface AccountActions {
     resetPassword: SignInAction<PasswordReset>;
     requestResetCode(email: string): Promise<unknown>;
     changePassword(change: PasswordChange): Promise<unknown>;
+    /** Counts the rows and photos that the account does not have yet. */
+    countUnsentChanges(): Promise<number>;
     /** Detaches the albums from the account at once, also when offline. */
     signOut(): Promise<void>;
     deleteAccount(password: string): Promise<void>;
 }
 
 export const createAccountActions = (
-    { services, database, sessionStore, albums }: CoreRuntime,
+    { services, database, sessionStore, albums, covers }: CoreRuntime,
     accountApi: AccountApi,
 ): AccountActions => {
     const chooseAlbumHandling = async (
@@ -52,10 +56,13 @@ export const createAccountActions = (
         // After a deletion of that account, or a restore of the server, this may be the only copy.
         const { exists, syncEpoch } = await accountApi.fetchAccountStatus(token, owner.userId);
         const isBackedUp = exists && syncEpoch === owner.syncEpoch;
+        const unsentCoverKeys = await listUnsentCoverKeys(database.executor, covers);
         const choice = await promptSwitch({
             previousEmail: owner.email,
             albumCount,
-            removableCount: isBackedUp ? await countUnchangedAlbums(database.executor) : 0,
+            removableCount: isBackedUp
+                ? await countUnchangedAlbums(database.executor, unsentCoverKeys)
+                : 0,
         });
         return choice === 'remove' && !isBackedUp ? 'add' : choice;
     };
@@ -70,7 +77,8 @@ export const createAccountActions = (
                 await detachAlbums(transaction, expiredAccount);
             }
             if (shouldRemove) {
-                await removeUnchangedAlbums(transaction);
+                const unsentCoverKeys = await listUnsentCoverKeys(transaction, covers);
+                await removeUnchangedAlbums(transaction, unsentCoverKeys);
             }
             await attachAlbums(transaction, session.account.userId, services.createId());
         });
@@ -107,6 +115,10 @@ export const createAccountActions = (
         requestResetCode: accountApi.requestResetCode,
         changePassword: (change) =>
             accountApi.changePassword(sessionStore.getState().token, change),
+        async countUnsentChanges() {
+            const { pendingCount } = await readSyncSummary(database.executor);
+            return pendingCount + (await listUnsentCoverKeys(database.executor, covers)).length;
+        },
         async signOut() {
             const { token } = sessionStore.getState();
             await endSession();

@@ -1,4 +1,5 @@
-import { runBeforeResponse } from '../../support/sync/interceptors';
+import { dropRequest, passRequest, runBeforeResponse } from '../../support/sync/interceptors';
+import { attachPhoto } from '../../support/sync/photos';
 import { setUpSyncServer } from '../../support/sync/syncServer';
 
 const server = setUpSyncServer();
@@ -18,6 +19,16 @@ describe('Sign Out', () => {
         expect(phone.getSession()).toMatchObject({ token: null, account: null });
         expect(await phone.readCursor()).toBeNull();
         expect(await phone.listRows()).toMatchObject([{ ownerId: null, syncState: 'local' }]);
+    });
+
+    it('counts a photo that was never uploaded as an unsent change', async () => {
+        const { phone, albumId } = await server.createSyncedPair();
+        await attachPhoto(phone, albumId);
+        phone.interceptRequests('/media', dropRequest);
+
+        await phone.attemptSync();
+
+        expect(await phone.runtime.account.countUnsentChanges()).toBe(1);
     });
 
     it('revokes the token', async () => {
@@ -117,6 +128,35 @@ describe('signing in to a different account', () => {
         await phone.runSync();
 
         expect(await server.pullAlbums(otherAccount)).toMatchObject([{ id: albumId }]);
+    });
+
+    it('does not add the conflict copy of a deleted album', async () => {
+        const { phone, tablet, albumId } = await server.createSyncedPair();
+        await tablet.editAlbum(albumId, { notes: 'Private' });
+        await tablet.runSync();
+        await phone.deleteAlbum(albumId);
+        await phone.runSync();
+        await phone.runtime.account.signOut();
+        const otherAccount = await server.createAccount();
+
+        await phone.signIn(otherAccount);
+
+        expect(await server.pullAlbums(otherAccount)).toEqual([]);
+    });
+
+    it.each([
+        ['removes an album whose photo was uploaded', passRequest, 0],
+        ['does not remove an album whose photo was never uploaded', dropRequest, 1],
+    ])('%s', async (_name, interceptUpload, expectedRowCount) => {
+        const { phone, albumId } = await server.createSyncedPair();
+        await attachPhoto(phone, albumId);
+        phone.interceptRequests('/media', interceptUpload);
+        await phone.attemptSync();
+        await phone.runtime.account.signOut();
+
+        await phone.signIn(await server.createAccount(), async () => 'remove');
+
+        expect(await phone.listRows()).toHaveLength(expectedRowCount);
     });
 
     it('removes unchanged albums from the phone only', async () => {
