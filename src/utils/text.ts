@@ -2,6 +2,10 @@ const ACCENTS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['`\u2018\u2019\u02bc]/g;
 const NON_WORD_CHARACTERS = /[^\p{L}\p{N}\p{M}]+/gu;
 
+const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+/** Omits a lone space, which needs no replacement. */
+const NON_WORD_ASCII_CHARACTERS = /[^a-z0-9]{2,}|[^a-z0-9 ]/g;
+
 /** Latin letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
     æ: 'ae',
@@ -16,17 +20,23 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
+const foldText = (text: string): string =>
+    text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(ACCENTS, '')
+        .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+
 /**
  * Folds case, accents and character width, and reduces punctuation to single spaces.
  * Text that consists of punctuation alone, such as "!!!", keeps it.
  */
 export const normalizeText = (text: string): string => {
-    const foldedText = text
-        .normalize('NFKD')
-        .toLowerCase()
-        .replace(ACCENTS, '')
-        .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
-    const words = foldedText.replace(APOSTROPHES, '').replace(NON_WORD_CHARACTERS, ' ').trim();
+    // Most text is ASCII, which needs neither folding nor the slower Unicode character classes.
+    const isAscii = !NON_ASCII_CHARACTER.test(text);
+    const foldedText = isAscii ? text.toLowerCase() : foldText(text);
+    const separators = isAscii ? NON_WORD_ASCII_CHARACTERS : NON_WORD_CHARACTERS;
+    const words = foldedText.replace(APOSTROPHES, '').replace(separators, ' ').trim();
     return words || foldedText.trim();
 };
 

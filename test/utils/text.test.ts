@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import {
     getCompactKey,
     getNameKey,
@@ -13,6 +15,15 @@ it.each([
     ['!!!', '!!!'],
 ])('normalizes "%s"', (input, expected) => {
     expect(normalizeText(input)).toBe(expected);
+});
+
+it('normalizes ASCII text as it does with an accent in it', () => {
+    fc.assert(
+        fc.property(fc.string({ unit: 'binary-ascii' }), (text) => {
+            expect(normalizeText(`${text} e ${text}`)).toBe(normalizeText(`${text} é ${text}`));
+        }),
+        { seed: 4503 },
+    );
 });
 
 it('keeps Japanese voicing marks distinct', () => {
