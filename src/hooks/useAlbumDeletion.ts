@@ -34,9 +34,10 @@ export const useAlbumDeletion = (): AlbumDeletion => {
 
     const deleteAlbums = async (albumIds: string[], title?: string): Promise<boolean> => {
         const albumCount = formatCount(albumIds.length, 'album');
+        const pronoun = albumIds.length === 1 ? 'It' : 'They';
         const isConfirmed = await requestConfirmation({
             title: albumIds.length === 1 ? 'Delete this album?' : `Delete ${albumCount}?`,
-            message: `${title ? `“${title}”` : albumCount} can be restored from Recently Deleted for ${DELETED_RETENTION_DAYS} days.`,
+            message: `${title ? `“${title}”` : pronoun} can be restored from Recently Deleted for ${DELETED_RETENTION_DAYS} days.`,
             confirmLabel: 'Delete',
             isDestructive: true,
         });

@@ -3,12 +3,14 @@ import { useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { readMatchingAlbumIds } from '../services/albums/albumListQueries';
+import type { ChangeSelector } from '../services/albums/albumWriter';
 import type { AlbumFields, AlbumList } from '../types/album';
 import type { AlbumCriteria } from '../types/albumList';
 import { formatCount, LIST_LABELS } from '../utils/labels';
 import { useAlbumDeletion } from './useAlbumDeletion';
 import { useFeedback, useHaptics } from './useFeedback';
 import { useRuntime } from './useRuntime';
+import { useUndoableUpdate } from './useUndoableUpdate';
 
 const EMPTY_SELECTION: ReadonlySet<string> = new Set();
 
@@ -26,7 +28,8 @@ export interface AlbumSelection {
 
 export const useAlbumSelection = (criteria: AlbumCriteria): AlbumSelection => {
     const { albums, database } = useRuntime();
-    const { showToast, showError } = useFeedback();
+    const { showError } = useFeedback();
+    const updateAlbums = useUndoableUpdate();
     const { deleteAlbums } = useAlbumDeletion();
     const haptics = useHaptics();
     const [selectedIds, setSelectedIds] = useState(EMPTY_SELECTION);
@@ -64,22 +67,11 @@ export const useAlbumSelection = (criteria: AlbumCriteria): AlbumSelection => {
         value: AlbumFields[Field],
         message: string,
     ): Promise<void> => {
-        const previousValues = new Map<string, AlbumFields[Field]>();
-        await albums.updateAlbums([...selectedIds], (album) => {
-            if (album.deleted || album[field] === value) {
-                return null;
-            }
-            previousValues.set(album.id, album[field]);
-            return { [field]: value };
-        });
-        const undoUpdate = (): Promise<unknown> =>
-            albums
-                .updateAlbums([...previousValues.keys()], ({ id }) => ({
-                    [field]: previousValues.get(id),
-                }))
-                .catch(showError);
-        clearSelection();
-        showToast({ message, action: { label: 'Undo', onPress: undoUpdate } });
+        const selectChanges: ChangeSelector = (album) =>
+            album[field] === value ? null : { [field]: value };
+        if (await updateAlbums([...selectedIds], selectChanges, message)) {
+            clearSelection();
+        }
     };
 
     return {
@@ -92,15 +84,13 @@ export const useAlbumSelection = (criteria: AlbumCriteria): AlbumSelection => {
                 .then((albumIds) => setSelectedIds(new Set(albumIds)))
                 .catch(showError),
         moveSelected: (list) =>
-            updateField('list', list, `${albumCount} moved to ${LIST_LABELS[list]}`).catch(
-                showError,
-            ),
+            updateField('list', list, `${albumCount} moved to ${LIST_LABELS[list]}`),
         setSelectedLocation: (location) =>
             updateField(
                 'storageLocation',
                 location,
                 `Location ${location ? 'set' : 'cleared'} for ${albumCount}`,
-            ).catch(showError),
+            ),
         async deleteSelected() {
             if (await deleteAlbums([...selectedIds])) {
                 clearSelection();

@@ -1,6 +1,7 @@
-import type { Album, AlbumDraft } from '../types/album';
+import type { Album } from '../types/album';
 import type { BackupAlbum } from '../types/transfer';
 import { listDifferences } from './albumComparison';
+import { getAlbumContent } from './albumContent';
 import {
     createConflictCopy,
     findRevisionIndex,
@@ -21,21 +22,6 @@ export interface RestorePlan {
     additions: Album[];
     replacements: Replacement[];
 }
-
-export const getBackupAlbum = ({
-    ownerId,
-    deleted,
-    originalAlbumId,
-    syncState,
-    syncError,
-    syncedRevisionId,
-    ...backupAlbum
-}: Album): BackupAlbum => backupAlbum;
-
-export const getAlbumContent = (album: Album): AlbumDraft => {
-    const { id, updatedAt, revisionIds, ...content } = getBackupAlbum(album);
-    return content;
-};
 
 /** Returns the live version that replaces `deletedAlbum`. */
 const reviveAlbum = (

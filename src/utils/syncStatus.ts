@@ -4,6 +4,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { SyncActivity, SyncPhase, SyncProgress, SyncSummary } from '../types/sync';
 import { getErrorMessage } from './errors';
 import { formatCount } from './labels';
+import { formatProgress, getProgressFraction } from './transferProgress';
 
 export type SyncStatusKind =
     'expired' | 'offline' | 'syncing' | 'failed' | 'waiting' | 'incomplete' | 'synced';
@@ -46,8 +47,8 @@ const describeProgress = ({ phase, completedCount, totalCount }: SyncProgress): 
     }
     return {
         ...status,
-        detail: `${completedCount.toLocaleString()} of ${totalCount.toLocaleString()}`,
-        progress: completedCount / totalCount,
+        detail: formatProgress({ completedCount, totalCount }),
+        progress: getProgressFraction({ completedCount, totalCount }),
     };
 };
 

@@ -48,10 +48,15 @@ it.each(['1990s', 'Vinyl', 'Electronic', 'Björk', 'Elektra', '\\w+ 20\\d\\d'])(
     },
 );
 
-it('shows a total per currency until Settings hides prices', async () => {
+it('shows a total per currency', async () => {
     await openStats(ALBUMS);
+
     expect(await screen.findByText('$12.50')).toBeVisible();
     expect(screen.getByText('€30.00')).toBeVisible();
+});
+
+it('shows no amount when Settings hides prices', async () => {
+    await openStats(ALBUMS);
 
     await pressButton('Settings');
     await fireEvent.press(await screen.findByRole('switch', { name: 'Price' }));

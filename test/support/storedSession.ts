@@ -4,7 +4,7 @@ import type { Account } from '../../src/types/session';
 
 const TOKEN = 'stored-token';
 
-const ACCOUNT: Account = {
+export const ACCOUNT: Account = {
     userId: 'user-1',
     email: 'collector@example.com',
     shareEnabled: false,

@@ -1,8 +1,9 @@
 import { and, desc, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { Album, AlbumChanges } from '../../types/album';
+import type { Album } from '../../types/album';
 import type { AlbumSummary, Conflict } from '../../types/sync';
+import { getAlbumContent } from '../../utils/albumContent';
 import { readAlbums } from '../albums/albumRows';
 import type { AlbumWriter } from '../albums/albumWriter';
 import type { SqlExecutor } from '../database/database';
@@ -39,20 +40,6 @@ export const readConflict = async (
     return album ? { album, copies: [newestCopy, ...olderCopies] } : null;
 };
 
-const getContent = ({
-    id,
-    ownerId,
-    addedAt,
-    updatedAt,
-    deleted,
-    revisionIds,
-    originalAlbumId,
-    syncState,
-    syncError,
-    syncedRevisionId,
-    ...content
-}: Album): AlbumChanges => content;
-
 export const discardCopy = async (writer: AlbumWriter, copy: Album): Promise<void> => {
     await writer.deleteAlbums([copy.id]);
     await updateConflictStates(writer.transaction);
@@ -64,7 +51,7 @@ export const restoreCopy = async (
     album: Album,
     copy: Album,
 ): Promise<void> => {
-    await writer.editAlbum(album, getContent(copy));
+    await writer.editAlbum(album, getAlbumContent(copy));
     if (album.deleted && (await writer.restoreAlbums([album.id])).length === 0) {
         throw new Error(`Restoring album ${album.id} would exceed the album limit`);
     }

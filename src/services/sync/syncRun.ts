@@ -32,7 +32,7 @@ export interface SyncRun extends Pick<SyncDependencies, 'albums' | 'covers'> {
     reportProgress(progress: SyncProgress): void;
 }
 
-export class SyncCancelledError extends Error {
+class SyncCancelledError extends Error {
     constructor() {
         super('The session ended or the app stopped during the sync');
     }

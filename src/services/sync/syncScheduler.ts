@@ -1,9 +1,7 @@
-import { ApiError } from '../../utils/errors';
+import { getRetryDelay } from '../../utils/delay';
 
 /** Lets a series of edits travel in one push. */
 export const EDIT_DELAY_MS = 500;
-export const INITIAL_RETRY_DELAY_MS = 2_000;
-export const MAX_RETRY_DELAY_MS = 120_000;
 
 /** Runs one sync at a time, and repeats a failed one with exponential backoff. */
 export interface SyncScheduler {
@@ -22,14 +20,6 @@ interface SyncSchedulerOptions {
     /** A scheduled sync is dropped if this is false when it is due. */
     canSync(): boolean;
 }
-
-const getRetryDelay = (error: unknown, failureCount: number): number => {
-    const backoff = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-    // Jitter keeps the phones from returning all at once after an outage.
-    const jitteredBackoff = backoff * (1 - Math.random() / 4);
-    const retryAfterSeconds = error instanceof ApiError ? error.refusal?.retryAfterSeconds : 0;
-    return Math.max(jitteredBackoff, (retryAfterSeconds ?? 0) * 1000);
-};
 
 export const createSyncScheduler = ({ runSync, canSync }: SyncSchedulerOptions): SyncScheduler => {
     let controller = new AbortController();

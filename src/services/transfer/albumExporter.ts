@@ -2,9 +2,9 @@ import { format } from 'date-fns/format';
 
 import type { Bytes, Services } from '../../types/services';
 import type { ExportKind, ExportSummary, TransferProgressListener } from '../../types/transfer';
+import { getBackupAlbum } from '../../utils/albumContent';
 import { isLiveAlbum } from '../../utils/albumRevision';
 import { splitIntoChunks } from '../../utils/array';
-import { getBackupAlbum } from '../../utils/backupRestore';
 import { createCsvExport } from '../../utils/csv/exportCsv';
 import { readAlbums } from '../albums/albumRows';
 import type { CoverService } from '../covers/coverService';

@@ -1,6 +1,7 @@
 import type { AlbumDraft } from '../../types/album';
 import type { ImportContent, ImportSummary } from '../../types/transfer';
-import { getAlbumContent, type Replacement } from '../../utils/backupRestore';
+import { getAlbumContent } from '../../utils/albumContent';
+import type { Replacement } from '../../utils/backupRestore';
 import type { AlbumWriter } from '../albums/albumWriter';
 import type { SqlExecutor } from '../database/database';
 import { defineStoredValue } from '../database/storedValue';

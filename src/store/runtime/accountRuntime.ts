@@ -5,7 +5,7 @@ import { requeueRejectedCovers } from '../../services/sync/coverSync';
 import { createSyncScheduler } from '../../services/sync/syncScheduler';
 import { createSyncService } from '../../services/sync/syncService';
 import type { SyncActivity } from '../../types/sync';
-import { ApiError, logError } from '../../utils/errors';
+import { logError, logUnexpectedError } from '../../utils/errors';
 import { canUseNetwork } from '../connectivityStore';
 import { createSyncStore, IDLE_ACTIVITY } from '../syncStore';
 import { createAccountActions, type AccountActions } from './accountActions';
@@ -54,8 +54,8 @@ export const createAccountRuntime = async (core: CoreRuntime): Promise<AccountRu
             });
         } catch (error) {
             failure = signal.aborted ? null : error;
-            if (failure && !(failure instanceof ApiError)) {
-                logError(failure);
+            if (failure) {
+                logUnexpectedError(failure);
             }
             throw error;
         } finally {

@@ -1,6 +1,6 @@
 import type { SyncScheduler } from '../../services/sync/syncScheduler';
 import type { LiveEvent, Unsubscribe } from '../../types/services';
-import { logError } from '../../utils/errors';
+import { logUnexpectedError } from '../../utils/errors';
 import { combineUnsubscribes } from '../../utils/subscriptions';
 import { canUseNetwork } from '../connectivityStore';
 import type { CoreRuntime } from './coreRuntime';
@@ -24,7 +24,7 @@ export const startSyncTriggers = (
         }
         // A revoked token loses its socket, and the 401 of this request then expires the sign-in.
         if (event === 'account_changed' || event === 'disconnect') {
-            refreshAccount().catch(logError);
+            refreshAccount().catch(logUnexpectedError);
         }
     };
 

@@ -1,20 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDrafts } from '../../support/factories';
+import { createJsonResponse } from '../../support/recordingNetwork';
 import { enterText, pressButton, renderApp } from '../../support/renderApp';
+import { ACCOUNT } from '../../support/storedSession';
 import { createTestServices } from '../../support/testServices';
-
-const ACCOUNT = {
-    userId: 'ana',
-    email: 'ana@example.com',
-    shareEnabled: false,
-    shareSlug: null,
-    shareUrl: null,
-    unlocked: false,
-};
-
-const createJsonResponse = (body: unknown, status = 200) =>
-    new Response(JSON.stringify(body), { status, headers: { 'Content-Type': 'application/json' } });
 
 const createFieldError = (status: number, fieldName: string, message: string) =>
     createJsonResponse(

@@ -1,9 +1,5 @@
-import {
-    createSyncScheduler,
-    EDIT_DELAY_MS,
-    INITIAL_RETRY_DELAY_MS,
-    MAX_RETRY_DELAY_MS,
-} from '../../../src/services/sync/syncScheduler';
+import { createSyncScheduler, EDIT_DELAY_MS } from '../../../src/services/sync/syncScheduler';
+import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from '../../../src/utils/delay';
 import { ApiError } from '../../../src/utils/errors';
 
 const createScheduler = (error?: Error) => {

@@ -1,7 +1,7 @@
 import type { Device } from './device';
 
 /** A valid PNG of one pixel. */
-export const PHOTO_BYTES = new Uint8Array(
+const PHOTO_BYTES = new Uint8Array(
     Buffer.from(
         'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4z8AAAAMBAQDJ/pLvAAAAAElFTkSuQmCC',
         'base64',
