@@ -1,3 +1,4 @@
+import { syncedCovers } from '../../src/services/database/schema/sync';
 import { MAINTENANCE_DELAY_MS } from '../../src/store/runtime/maintenance';
 import { buildDraft } from '../support/factories';
 import { startRuntime } from '../support/startRuntime';
@@ -77,4 +78,18 @@ it('keeps the photo of an album that can still be restored', async () => {
     await runMaintenance();
 
     expect(covers.hasCustomCover(customCoverKey)).toBe(true);
+});
+
+it('queues a synced photo for download when its file is missing', async () => {
+    const { albums, covers, database } = await startRuntime(createServices());
+    const presentKey = await covers.addCustomCover(IMAGE_BYTES);
+    const keys = [presentKey, 'a'.repeat(64)];
+    await albums.addAlbums(keys.map((customCoverKey) => buildDraft({ customCoverKey })));
+    await database.executor.insert(syncedCovers).values(keys.map((key) => ({ key })));
+
+    await runMaintenance();
+
+    expect(await database.executor.select().from(syncedCovers)).toMatchObject([
+        { key: presentKey },
+    ]);
 });

@@ -7,6 +7,8 @@ import { albums } from '../database/schema/albums';
 export interface CoverInventory {
     /** Provider covers that an album uses and that have no file. */
     missingUrls: string[];
+    /** Photos that an album uses and that have no file. */
+    missingKeys: string[];
     /** Files that no album uses, counting deleted albums and conflict copies as users. */
     unusedFileNames: string[];
 }
@@ -23,17 +25,20 @@ export const buildCoverInventory = async (
     const existingFileNames = new Set(fileNames);
     const unusedFileNames = new Set(fileNames);
     const missingUrls: string[] = [];
+    const missingKeys: string[] = [];
+    /** Returns whether the file exists. */
+    const markFileUsed = (fileName: string): boolean => {
+        unusedFileNames.delete(fileName);
+        return existingFileNames.has(fileName);
+    };
+
     for (const { coverUrl, customCoverKey } of references) {
-        if (customCoverKey) {
-            unusedFileNames.delete(getCustomCoverFileName(customCoverKey));
+        if (customCoverKey && !markFileUsed(getCustomCoverFileName(customCoverKey))) {
+            missingKeys.push(customCoverKey);
         }
-        if (coverUrl) {
-            const fileName = getProviderCoverFileName(coverUrl);
-            unusedFileNames.delete(fileName);
-            if (!existingFileNames.has(fileName)) {
-                missingUrls.push(coverUrl);
-            }
+        if (coverUrl && !markFileUsed(getProviderCoverFileName(coverUrl))) {
+            missingUrls.push(coverUrl);
         }
     }
-    return { missingUrls, unusedFileNames: [...unusedFileNames] };
+    return { missingUrls, missingKeys, unusedFileNames: [...unusedFileNames] };
 };

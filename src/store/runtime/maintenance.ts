@@ -3,6 +3,7 @@ import { purgeDeletedAlbums } from '../../services/albums/deletedAlbums';
 import { createCoverDownloader } from '../../services/covers/coverDownloader';
 import { buildCoverInventory } from '../../services/covers/coverInventory';
 import type { CoverService } from '../../services/covers/coverService';
+import { markCoversUnsynced } from '../../services/sync/coverSync';
 import type { Unsubscribe } from '../../types/services';
 import { isLiveAlbum } from '../../utils/albumRevision';
 import { logError } from '../../utils/errors';
@@ -44,6 +45,8 @@ export const startMaintenance = (
         }
         canDeleteFiles = false;
         downloadCovers(inventory.missingUrls);
+        // A system backup can restore the database without the cover files.
+        await markCoversUnsynced(database.executor, inventory.missingKeys);
     };
 
     const scheduleMaintenance = (): void => {
