@@ -13,7 +13,7 @@ import {
 import { SPACING } from '../../theme';
 import { FORMAT_LABELS } from '../../utils/labels';
 import { AlbumToolbar } from './AlbumToolbar';
-import { LoadErrorView } from './LoadErrorView';
+import { LoadErrorView } from '../shared/LoadErrorView';
 import { SelectionBar } from './SelectionBar';
 import type { AlbumBrowserState } from './useAlbumBrowser';
 import { type AlbumListHandle, VirtualAlbumList } from './VirtualAlbumList';
@@ -38,7 +38,8 @@ export const AlbumBrowser = ({
     emptyState,
     bottomInset,
 }: AlbumBrowserProps): ReactElement => {
-    const { filter, albumWindow, selection } = browser;
+    const { columnLayout, albumWindow, selection, ...toolbarProps } = browser;
+    const { filter } = browser;
     const { range, error, itemCount } = albumWindow;
     const hasNoMatches = range !== undefined && itemCount === 0;
     const isEmpty =
@@ -88,7 +89,7 @@ export const AlbumBrowser = ({
         return (
             <VirtualAlbumList
                 listRef={listRef}
-                {...browser.columnLayout}
+                {...columnLayout}
                 range={range}
                 itemCount={itemCount}
                 setVisibleIndex={albumWindow.setVisibleIndex}
@@ -114,7 +115,7 @@ export const AlbumBrowser = ({
                     header
                 )}
             </View>
-            {!isEmpty && <AlbumToolbar browser={browser} />}
+            {!isEmpty && <AlbumToolbar {...toolbarProps} />}
             <View style={styles.inset}>{notice}</View>
             <View testID="album-results" aria-busy={albumWindow.isLoading} style={styles.results}>
                 {renderContent()}

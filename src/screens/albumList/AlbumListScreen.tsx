@@ -1,10 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 
 import { Banner, useTabBarInset } from '../../components';
 import { useSettingsStore } from '../../hooks/useSettingsStore';
 import type { HomeTabRoutes } from '../../types/navigation';
+import type { ListPreferences } from '../../types/settings';
 import { formatCount } from '../../utils/labels';
 import { EnrichmentBanner } from '../transfer/EnrichmentBanner';
 import { AlbumBrowser } from './AlbumBrowser';
@@ -34,14 +35,14 @@ export const AlbumListScreen = ({
     const listPreferences = useSettingsStore((state) => state.listPreferences);
     const updateSettings = useSettingsStore((state) => state.updateSettings);
     const preferences = listPreferences[list];
-    const browser = useAlbumBrowser({
-        filter,
-        preferences,
-        updatePreferences: (changes) =>
+    const updatePreferences = useCallback(
+        (changes: Partial<ListPreferences>) =>
             updateSettings({
                 listPreferences: { ...listPreferences, [list]: { ...preferences, ...changes } },
             }),
-    });
+        [updateSettings, listPreferences, list, preferences],
+    );
+    const browser = useAlbumBrowser({ filter, preferences, updatePreferences });
     const { searchText, setSearchText, albumWindow, selection } = browser;
 
     useScrollToTop(listRef);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FormatFilter, IconButton, SearchField } from '../../components';
@@ -6,20 +6,25 @@ import { SPACING } from '../../theme';
 import { SortControl } from './SortControl';
 import type { AlbumBrowserState } from './useAlbumBrowser';
 
-interface AlbumToolbarProps {
-    browser: AlbumBrowserState;
-}
+type AlbumToolbarProps = Omit<AlbumBrowserState, 'columnLayout' | 'albumWindow' | 'selection'>;
 
-export const AlbumToolbar = ({ browser }: AlbumToolbarProps): ReactElement => {
-    const { preferences, updatePreferences } = browser;
+export const AlbumToolbar = memo(function AlbumToolbar({
+    filter,
+    searchText,
+    setSearchText,
+    format,
+    setFormat,
+    preferences,
+    updatePreferences,
+}: AlbumToolbarProps): ReactElement {
     const isGrid = preferences.layout === 'grid';
     return (
         <View style={styles.toolbar}>
             <View style={styles.row}>
                 <SearchField
                     placeholder="Search your albums"
-                    value={browser.searchText}
-                    onChangeText={browser.setSearchText}
+                    value={searchText}
+                    onChangeText={setSearchText}
                     style={styles.searchField}
                 />
                 <IconButton
@@ -31,14 +36,12 @@ export const AlbumToolbar = ({ browser }: AlbumToolbarProps): ReactElement => {
                 />
             </View>
             <View style={styles.chips}>
-                {!browser.filter.format && (
-                    <FormatFilter value={browser.format} onChange={browser.setFormat} />
-                )}
+                {!filter.format && <FormatFilter value={format} onChange={setFormat} />}
                 <SortControl sort={preferences} onChange={updatePreferences} />
             </View>
         </View>
     );
-};
+});
 
 const styles = StyleSheet.create({
     toolbar: {

@@ -29,8 +29,6 @@ const buildCellItems = ({ offset, items }: AlbumRange, itemCount: number): CellI
     return cellItems;
 };
 
-const getCellKey = (item: CellItem, index: number): string => item?.id ?? `index:${index}`;
-
 interface VirtualAlbumListProps
     extends
         Pick<AlbumWindow, 'itemCount' | 'setVisibleIndex' | 'findLetterIndex'>,
@@ -121,7 +119,6 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
                 ref={listRef}
                 testID="album-list"
                 data={cellItems}
-                keyExtractor={getCellKey}
                 renderItem={renderItem}
                 numColumns={columnCount}
                 drawDistance={DRAW_DISTANCE}

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createApiClient, type ApiClient } from '../../services/api/apiClient';
@@ -10,6 +10,9 @@ import { loadConnectivityStore, type ConnectivityStore } from '../connectivitySt
 import { createFeedbackStore, type FeedbackState } from '../feedbackStore';
 import { loadSessionStore, type SessionState } from '../sessionStore';
 import { loadSettingsStore, type SettingsState } from '../settingsStore';
+
+// By default, each query result waits for a timer before it reaches the screen.
+notifyManager.setScheduler(queueMicrotask);
 
 /** A part of the runtime that has background work. */
 export interface Startable {
