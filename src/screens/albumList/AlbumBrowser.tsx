@@ -9,6 +9,7 @@ import {
     ScreenHeader,
     SkeletonRows,
     StateView,
+    useKeyboardHeight,
 } from '../../components';
 import { SPACING } from '../../theme';
 import { FORMAT_LABELS } from '../../utils/labels';
@@ -44,7 +45,8 @@ export const AlbumBrowser = ({
     const hasNoMatches = range !== undefined && itemCount === 0;
     const isEmpty =
         hasNoMatches && !range.query.searchText && range.query.filter.format === filter.format;
-    const contentInset = selection.isActive ? SPACING.md : bottomInset;
+    const keyboardHeight = useKeyboardHeight();
+    const contentInset = selection.isActive ? SPACING.md : Math.max(bottomInset, keyboardHeight);
 
     const clearCriteria = (): void => {
         browser.setSearchText('');
