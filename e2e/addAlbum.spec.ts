@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { BARCODES, getRadio, openScanner, openSearch, typeBarcode } from './support/addFlow';
-import { getButton, getField, getText, openApp, restartApp } from './support/app';
+import { getButton, getField, getText, openApp, openTab, restartApp } from './support/app';
 import { denyCameraAccess, test } from './support/camera';
 
 test('acceptance 2: a scanned CD shows its details and is added to the Collection', async ({
@@ -42,7 +42,7 @@ test('acceptance 3: a search result is added to the Wish List as vinyl', async (
     await getButton(page, 'Add').click();
     await expect(getText(page, 'Added to Wish List')).toBeVisible();
     await getButton(page, 'Back').click();
-    await page.getByRole('tab', { name: 'Wish List' }).click();
+    await openTab(page, 'Wish List');
 
     await expect(getButton(page, /Kind of Blue.*Vinyl/)).toBeVisible();
 });

@@ -146,4 +146,10 @@ test('review', async ({ page }) => {
     await captureScreen(page, /^1 possible duplicate/, 'duplicates');
     await captureScreen(page, /OK Computer/, 'duplicate');
     await captureScreen(page, 'Keep Both', 'duplicates-done');
+
+    await getButton(page, 'Done').click();
+    await goBack(page);
+    await saveScreenshot(page, 'list-sync-problems');
+    await getButton(page, /^Kind of Blue/).click();
+    await saveScreenshot(page, 'detail-conflict');
 });

@@ -2,7 +2,7 @@ import { mergeTests, type Page, type Route } from '@playwright/test';
 
 import { buildDraft } from '../../test/support/factories';
 import { BARCODES, getRadio, openScanner, openSearch, typeBarcode } from '../support/addFlow';
-import { getButton, getField, getText, openApp, restartApp } from '../support/app';
+import { getButton, getField, getText, openApp, openTab, restartApp } from '../support/app';
 import { test as cameraTest, denyCameraAccess } from '../support/camera';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
 import { saveScreenshot, saveWhenVisible, test as screenshotTest } from '../support/screenshots';
@@ -207,7 +207,7 @@ test('find details and move to collection', async ({ page }) => {
     await saveWhenVisible(page, 'Details filled in', 'find-details-filled');
 
     await restartApp(page);
-    await page.getByRole('tab', { name: 'Wish List' }).click();
+    await openTab(page, 'Wish List');
     await getButton(page, /Nevermind/).click();
     await getButton(page, 'Move to Collection').click();
     await saveScreenshot(page, 'move-to-collection');

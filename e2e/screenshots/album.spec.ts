@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { buildDraft, buildTrack } from '../../test/support/factories';
-import { getButton, getField, getText, openApp } from '../support/app';
+import { getButton, getField, getText, openApp, openTab } from '../support/app';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
 import { saveScreenshot, saveWhenVisible, test } from '../support/screenshots';
 
@@ -48,7 +48,7 @@ test('album detail with unusual content', async ({ page }) => {
     await getText(page, /^風街ろまん/).click();
     await saveScreenshot(page, 'detail-long-title');
     await getButton(page, 'Back').click();
-    await page.getByRole('tab', { name: 'Wish List' }).click();
+    await openTab(page, 'Wish List');
     await getText(page, /^Guardians/).click();
     await saveScreenshot(page, 'detail-wish');
     await getButton(page, 'Edit').click();

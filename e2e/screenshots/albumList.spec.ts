@@ -1,6 +1,6 @@
 import { buildDraft } from '../../test/support/factories';
 import { getAlbumCell, getAlphabetIndex, startSelection } from '../support/albumList';
-import { getButton, getText, openApp } from '../support/app';
+import { getButton, getText, openApp, openTab } from '../support/app';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
 import { saveScreenshot, test } from '../support/screenshots';
 
@@ -40,8 +40,6 @@ const fetchAlbums = () =>
             title: 'A Very Long Title '.repeat(11).trim(),
         }),
     ]);
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 const openRecentlyDeleted = async (page) => {
     await getButton(page, 'Settings').click();

@@ -1,17 +1,18 @@
 import { mergeTests } from '@playwright/test';
 
 import { signIn } from '../support/account';
-import { getRadio, openScanner } from '../support/addFlow';
-import { getButton, openApp } from '../support/app';
+import { BARCODES, getRadio, openScanner, typeBarcode } from '../support/addFlow';
+import { getButton, openApp, openTab } from '../support/app';
 import { test as cameraTest } from '../support/camera';
+import { fetchSampleAlbum } from '../support/sampleAlbums';
 import { saveWhenVisible, test as screenshotTest } from '../support/screenshots';
 import { SAMPLE_COLLECTOR } from '../support/web';
 
 const test = mergeTests(cameraTest, screenshotTest);
 
-const SCANNED_BARCODES = ['724382898429', '077774644020', '888837168625'];
+const NEW_ALBUM_BARCODES = ['724382898429', '077774644020'];
 
-test('the images of the README', async ({ page, camera }) => {
+test('README images of the sample collection', async ({ page }) => {
     await openApp(page);
     await signIn(page, SAMPLE_COLLECTOR);
     await getButton(page, 'Back').click();
@@ -24,13 +25,23 @@ test('the images of the README', async ({ page, camera }) => {
     await saveWhenVisible(page, 'So What', 'readme-detail');
     await getButton(page, 'Back').click();
 
-    await page.getByRole('tab', { name: 'Stats' }).click();
+    await openTab(page, 'Stats');
     await saveWhenVisible(page, 'By decade', 'readme-stats');
+});
 
+test('README image of the scanner', async ({ page, camera }) => {
+    const ownedAlbum = await fetchSampleAlbum(
+        { barcode: BARCODES.kindOfBlue },
+        { mediaGrade: 'NM', sleeveGrade: 'VG+', storageLocation: 'Shelf B' },
+    );
+    await openApp(page, [ownedAlbum]);
     await openScanner(page);
     await getRadio(page, 'Batch').click();
+    for (const barcode of NEW_ALBUM_BARCODES) {
+        await typeBarcode(page, barcode);
+    }
     await getButton(page, 'Close').click();
-    await camera.showBarcodes(SCANNED_BARCODES);
+    await camera.showBarcodes([BARCODES.kindOfBlue]);
     await openScanner(page);
     await saveWhenVisible(page, 'Add 3 to Collection', 'readme-scanner');
 });

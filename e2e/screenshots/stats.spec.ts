@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { AlbumDraft } from '../../src/types/album';
 import { buildDraft } from '../../test/support/factories';
-import { getText, openApp } from '../support/app';
+import { getText, openApp, openTab } from '../support/app';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
 import { saveScreenshot, test } from '../support/screenshots';
 
@@ -26,7 +26,7 @@ const ALBUM_COUNT = 412;
 
 const openStats = async (page: Page, albums: AlbumDraft[]) => {
     await openApp(page, albums);
-    await page.getByRole('tab', { name: 'Stats' }).click();
+    await openTab(page, 'Stats');
 };
 
 const scrollToHeading = (page: Page, heading: string) =>

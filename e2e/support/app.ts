@@ -13,6 +13,8 @@ export const getField = (page: Page, label: string | RegExp) =>
 export const getText = (page: Page, text: string | RegExp) =>
     page.getByText(text, { exact: true }).filter({ visible: true });
 
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
 const waitForHome = (page: Page) => expect(getButton(page, 'Settings')).toBeVisible();
 
 /** Opens the preview as a new device. Each browser context is one device. */
