@@ -24,7 +24,6 @@ export const GradeField = ({ label, value, onChange, style }: GradeFieldProps): 
             <SelectField
                 label={label}
                 value={value}
-                placeholder="Not graded"
                 onPress={() => setIsSheetOpen(true)}
                 style={style}
             />

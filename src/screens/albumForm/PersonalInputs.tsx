@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, SectionLabel, StarRating } from '../../components';
 import { useSettingsStore } from '../../hooks/useSettingsStore';
 import { RADIUS, SIZES, SPACING } from '../../theme';
+import { useIsCompactWindow } from '../shared/useIsCompactWindow';
 import { useAlbumFormContext } from './albumFormContext';
 import { AlbumInput, AlbumSuggestions } from './AlbumInput';
 import { DateField } from './DateField';
@@ -13,7 +14,7 @@ import { GradeField } from './GradeField';
 
 const RatingInput = (): ReactElement => (
     <Card isPadded={false} style={styles.rating}>
-        <AppText variant="input">Rating</AppText>
+        <AppText variant={useIsCompactWindow() ? 'caption' : 'input'}>Rating</AppText>
         <Controller
             control={useAlbumFormContext().control}
             name="rating"
@@ -148,7 +149,7 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         minHeight: SIZES.field,
         paddingLeft: SPACING.lg,
-        paddingRight: SPACING.xs,
+        paddingRight: 2,
         paddingVertical: 6,
         borderRadius: RADIUS.field,
     },

@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     header: { gap: SPACING.md },
     toolbar: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
         paddingTop: SPACING.sm,

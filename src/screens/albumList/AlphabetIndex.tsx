@@ -87,7 +87,8 @@ export const AlphabetIndex = ({
         <View style={[styles.container, { bottom: bottomInset }]}>
             <View
                 accessible
-                role="slider"
+                // iOS does not map role="slider" to its adjustable trait.
+                accessibilityRole="adjustable"
                 aria-label="Jump to letter"
                 aria-valuemin={0}
                 aria-valuemax={letters.length - 1}

@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppPressable, AppText, BottomBar, IconTile, type SheetAction } from '../../components';
 import type { AlbumSelection } from '../../hooks/useAlbumSelection';
@@ -16,6 +16,12 @@ interface SelectionBarProps {
 
 export const SelectionBar = ({ selection, list }: SelectionBarProps): ReactElement => {
     const [isLocationOpen, setIsLocationOpen] = useState(false);
+
+    // The search field's keyboard would cover the bar.
+    useEffect(() => {
+        Keyboard.dismiss();
+    }, []);
+
     const actions: SheetAction[] = [
         ...ALBUM_LISTS.filter((targetList) => targetList !== list).map(
             (targetList): SheetAction => ({
@@ -43,7 +49,7 @@ export const SelectionBar = ({ selection, list }: SelectionBarProps): ReactEleme
                     style={styles.action}
                 >
                     <IconTile icon={icon} size={40} tone={isDestructive ? 'danger' : 'accent'} />
-                    <AppText variant="caption" isCentered>
+                    <AppText variant="caption" isCentered maxFontSizeMultiplier={1.3}>
                         {label}
                     </AppText>
                 </AppPressable>

@@ -1,7 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, AppTextInput, Chip, IconButton, Sheet, useBottomInset } from '../../components';
+import {
+    AppText,
+    AppTextInput,
+    Chip,
+    IconButton,
+    Sheet,
+    useAnnouncement,
+    useBottomInset,
+} from '../../components';
 import { useSupportDraft } from '../../hooks/useSupport';
 import { createThemedStyles, SPACING } from '../../theme';
 import { DiagnosticsPreview } from './DiagnosticsPreview';
@@ -13,6 +21,7 @@ export const MessageComposer = (): ReactElement => {
     const paddingBottom = useBottomInset();
     const { draft, lengthError, canSend, updateDraft, sendDraft } = useSupportDraft();
     const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+    useAnnouncement(lengthError);
     return (
         <View style={[styles.composer, { paddingBottom }]}>
             <View style={styles.row}>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AlbumRow, AppText, Banner, Card, Icon } from '../../components';
+import { AlbumRow, AppText, Banner, Card, Icon, useAnnouncement } from '../../components';
 import { useBarcodeMatches } from '../../hooks/add/useAlbumMatches';
 import { SPACING, useTheme } from '../../theme';
 import { describeCopy, LISTED_TITLES } from '../../utils/ownershipLabels';
@@ -13,10 +13,11 @@ export const LocalMatchCard = ({ barcode }: { barcode: string }): ReactElement |
     const navigation = useNavigation();
     const { colors } = useTheme();
     const albums = useBarcodeMatches(barcode);
+    const album = albums?.[0];
+    useAnnouncement(album && LISTED_TITLES[album.list]);
     if (!albums) {
         return null;
     }
-    const [album] = albums;
     if (!album) {
         return <Banner icon="barcode-outline" title="This barcode isn't in your lists" />;
     }
@@ -24,7 +25,7 @@ export const LocalMatchCard = ({ barcode }: { barcode: string }): ReactElement |
     const { icon, tone } = LIST_MARKS[album.list];
     const copyCount = albums.filter(({ list }) => list === album.list).length;
     return (
-        <Card role="status" aria-live="polite" style={[styles.card, { borderColor: colors[tone] }]}>
+        <Card role="status" style={[styles.card, { borderColor: colors[tone] }]}>
             <View style={styles.heading}>
                 <Icon name={icon} size={22} color={tone} />
                 <AppText variant="subheading" color={tone} style={styles.title}>

@@ -105,14 +105,14 @@ export const ReleaseView = ({
                         options={FORMAT_OPTIONS}
                         value={draft.format}
                         onChange={setChosenFormat}
-                        style={{ flexGrow: 1, flexBasis: 102 * fontScale }}
+                        style={[styles.choice, { flexBasis: 102 * fontScale }]}
                     />
                     <SegmentedControl
                         label="Add to"
                         options={LIST_OPTIONS}
                         value={list}
                         onChange={setList}
-                        style={{ flexGrow: 1, flexBasis: 168 * fontScale }}
+                        style={[styles.choice, { flexBasis: 168 * fontScale }]}
                     />
                 </View>
                 <Button
@@ -129,4 +129,5 @@ export const ReleaseView = ({
 const styles = StyleSheet.create({
     header: { gap: SPACING.md },
     choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    choice: { flexGrow: 1, flexShrink: 1 },
 });

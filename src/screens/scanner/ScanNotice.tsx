@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, type IconName } from '../../components';
+import { AppText, Icon, type IconName, useAnnouncement } from '../../components';
 import type { BatchRead } from '../../hooks/add/useBatchScan';
 import { createThemedStyles, RADIUS, SPACING, type ColorRole } from '../../theme';
 import { formatBarcode } from '../../utils/barcode';
@@ -33,11 +33,7 @@ const buildNotice = ({ barcode, wasAlreadyQueued, listedAlbum: album }: BatchRea
 export const ScanNotice = ({ read }: { read: BatchRead }): ReactElement => {
     const styles = useStyles();
     const notice = buildNotice(read);
-    const announcement = joinDetails([notice.title, notice.details]);
-
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(announcement);
-    }, [announcement]);
+    useAnnouncement(joinDetails([notice.title, notice.details]));
 
     return (
         <View role="status" style={styles.notice}>

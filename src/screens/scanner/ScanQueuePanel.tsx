@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     panel: { gap: SPACING.sm, paddingTop: SPACING.sm },
     heading: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
         marginRight: -SPACING.sm,

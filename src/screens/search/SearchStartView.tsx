@@ -66,5 +66,10 @@ export const SearchStartView = ({
 };
 
 const styles = StyleSheet.create({
-    heading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+    heading: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+    },
 });

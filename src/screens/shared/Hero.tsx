@@ -21,12 +21,7 @@ export const Hero = ({ title, message, children }: HeroProps): ReactElement => (
         <View aria-hidden style={styles.illustration}>
             {children}
         </View>
-        <AppText
-            role="heading"
-            aria-live="polite"
-            variant={useIsCompactWindow() ? 'heading' : 'title'}
-            isCentered
-        >
+        <AppText role="heading" variant={useIsCompactWindow() ? 'heading' : 'title'} isCentered>
             {title}
         </AppText>
         <AppText color="textMuted" isCentered>

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { BottomBar, ListRow, RowGroup, Screen, ScreenBody, ScreenHeader } from '../../components';
+import {
+    BottomBar,
+    ListRow,
+    RowGroup,
+    Screen,
+    ScreenBody,
+    ScreenHeader,
+    useAnnouncement,
+} from '../../components';
 import { useAlbumCounts } from '../../hooks/useAlbumQuery';
 import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
 import { useSessionStore } from '../../hooks/useSessionStore';
@@ -16,6 +24,7 @@ import { UnlockNotice } from './UnlockNotice';
 
 /** With larger text, a fixed footer would leave no room for the content. */
 const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
+const UNLOCKED_TITLE = 'Gatefold is unlocked';
 
 const describeLimit = (counts?: AlbumCounts): string => {
     const albumCount = counts ? counts.collection + counts.wishlist : 0;
@@ -31,6 +40,7 @@ export const UnlockScreen = (): ReactElement => {
     const isCompact = useIsCompactWindow();
     const isFooterFixed = fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
     const isUnlocked = flow.state === 'unlocked';
+    useAnnouncement(isUnlocked ? UNLOCKED_TITLE : null);
     const footer = (
         <>
             <UnlockNotice state={flow.state} />
@@ -45,7 +55,7 @@ export const UnlockScreen = (): ReactElement => {
                 contentContainerStyle={styles.content}
             >
                 <Hero
-                    title={isUnlocked ? 'Gatefold is unlocked' : 'Room for every album'}
+                    title={isUnlocked ? UNLOCKED_TITLE : 'Room for every album'}
                     message={
                         isUnlocked
                             ? 'Thank you. Add as many albums as you like.'
