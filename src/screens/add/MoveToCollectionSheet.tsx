@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { AppText, Button, FormTextField, Sheet } from '../../components';
 import { useConfirmDiscard } from '../../hooks/useDiscardPrompt';
@@ -13,15 +13,9 @@ import {
     getPurchaseFormValues,
     type Purchase,
 } from '../../utils/purchaseForm';
-import { DateField } from '../albumForm/DateField';
+import { GradeFields, PurchaseDateField } from '../albumForm/CopyFields';
 import { FieldRow } from '../albumForm/FieldRow';
-import { GradeField } from '../albumForm/GradeField';
 import { SuggestionChips } from '../albumForm/SuggestionChips';
-
-const GRADE_FIELDS = [
-    { name: 'mediaGrade', label: 'Media grade' },
-    { name: 'sleeveGrade', label: 'Sleeve grade' },
-] as const;
 
 interface PurchaseFormProps {
     album: Album;
@@ -31,17 +25,18 @@ interface PurchaseFormProps {
 
 const PurchaseForm = ({ album, onDirtyChange, onSubmit }: PurchaseFormProps): ReactElement => {
     const { decimalSeparator } = useLocale();
-    const { control, formState, handleSubmit, setValue } = useForm({
+    const form = useForm({
         resolver: zodResolver(createPurchaseSchema(decimalSeparator)),
         defaultValues: getPurchaseFormValues(album, decimalSeparator),
     });
+    const { control, formState, handleSubmit, setValue } = form;
     const storeText = useWatch({ control, name: 'purchaseStore' });
     const { isDirty, isSubmitting } = formState;
 
     useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
     return (
-        <>
+        <FormProvider {...form}>
             <AppText color="textMuted" numberOfLines={3}>
                 Add what you know about your copy of “{album.title}”. All of it is optional.
             </AppText>
@@ -57,17 +52,7 @@ const PurchaseForm = ({ album, onDirtyChange, onSubmit }: PurchaseFormProps): Re
                     }
                     inputMode="decimal"
                 />
-                <Controller
-                    control={control}
-                    name="purchaseDate"
-                    render={({ field }) => (
-                        <DateField
-                            label="Purchased"
-                            value={field.value}
-                            onChange={field.onChange}
-                        />
-                    )}
-                />
+                <PurchaseDateField />
             </FieldRow>
             <FormTextField
                 control={control}
@@ -81,29 +66,14 @@ const PurchaseForm = ({ album, onDirtyChange, onSubmit }: PurchaseFormProps): Re
                 value={storeText}
                 onSelect={(store) => setValue('purchaseStore', store, { shouldDirty: true })}
             />
-            <FieldRow hasShortValues>
-                {GRADE_FIELDS.map(({ name, label }) => (
-                    <Controller
-                        key={name}
-                        control={control}
-                        name={name}
-                        render={({ field }) => (
-                            <GradeField
-                                label={label}
-                                value={field.value}
-                                onChange={field.onChange}
-                            />
-                        )}
-                    />
-                ))}
-            </FieldRow>
+            <GradeFields />
             <Button
                 label="Save and Move"
                 isLoading={isSubmitting}
                 onPress={handleSubmit((purchase) => onSubmit(purchase))}
             />
             <Button variant="text" label="Move Without Details" onPress={onSubmit} />
-        </>
+        </FormProvider>
     );
 };
 

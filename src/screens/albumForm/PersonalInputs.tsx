@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, SectionLabel, StarRating } from '../../components';
@@ -8,9 +8,8 @@ import { RADIUS, SIZES, SPACING } from '../../theme';
 import { useIsCompactWindow } from '../shared/useIsCompactWindow';
 import { useAlbumFormContext } from './albumFormContext';
 import { AlbumInput, AlbumSuggestions } from './AlbumInput';
-import { DateField } from './DateField';
+import { GradeFields, PurchaseDateField } from './CopyFields';
 import { FieldRow } from './FieldRow';
-import { GradeField } from './GradeField';
 
 const RatingInput = (): ReactElement => (
     <Card isPadded={false} style={styles.rating}>
@@ -23,20 +22,8 @@ const RatingInput = (): ReactElement => (
     </Card>
 );
 
-const GradeInput = ({
-    name,
-    label,
-}: {
-    name: 'mediaGrade' | 'sleeveGrade';
-    label: string;
-}): ReactElement => (
-    <Controller
-        control={useAlbumFormContext().control}
-        name={name}
-        render={({ field }) => (
-            <GradeField label={label} value={field.value} onChange={field.onChange} />
-        )}
-    />
+const MaxPriceInput = (): ReactElement => (
+    <AlbumInput name="maxPrice" label="Maximum price" inputMode="decimal" />
 );
 
 const PriceInput = (): ReactElement => (
@@ -59,35 +46,17 @@ const CurrencyRow = ({ children }: { children: ReactElement }): ReactElement => 
 
 /** The date, store, grades and location of an owned copy. */
 const CopyInputs = (): ReactElement => {
-    const { control } = useAlbumFormContext();
     const visibleFields = useSettingsStore((state) => state.visibleFields);
     return (
         <>
             <FieldRow>
-                {visibleFields.purchaseDate && (
-                    <Controller
-                        control={control}
-                        name="purchaseDate"
-                        render={({ field }) => (
-                            <DateField
-                                label="Purchased"
-                                value={field.value}
-                                onChange={field.onChange}
-                            />
-                        )}
-                    />
-                )}
+                {visibleFields.purchaseDate && <PurchaseDateField />}
                 {visibleFields.store && (
                     <AlbumInput name="purchaseStore" label="Store" autoCapitalize="words" />
                 )}
             </FieldRow>
             {visibleFields.store && <AlbumSuggestions name="purchaseStore" />}
-            {visibleFields.grades && (
-                <FieldRow hasShortValues>
-                    <GradeInput name="mediaGrade" label="Media grade" />
-                    <GradeInput name="sleeveGrade" label="Sleeve grade" />
-                </FieldRow>
-            )}
+            {visibleFields.grades && <GradeFields />}
             {visibleFields.location && (
                 <>
                     <AlbumInput name="storageLocation" label="Location" />
@@ -100,8 +69,9 @@ const CopyInputs = (): ReactElement => {
 
 /** The personal fields that Settings shows. A hidden field keeps its value. */
 export const PersonalInputs = (): ReactElement => {
-    const isWish =
-        useWatch({ control: useAlbumFormContext().control, name: 'list' }) === 'wishlist';
+    const { control } = useAlbumFormContext();
+    const isWish = useWatch({ control, name: 'list' }) === 'wishlist';
+    const { dirtyFields } = useFormState({ control, name: 'maxPrice' });
     const { rating, notes, price, ...copyFields } = useSettingsStore(
         (state) => state.visibleFields,
     );
@@ -116,7 +86,7 @@ export const PersonalInputs = (): ReactElement => {
                 {rating && <RatingInput />}
                 {price && (
                     <CurrencyRow>
-                        <AlbumInput name="maxPrice" label="Maximum price" inputMode="decimal" />
+                        <MaxPriceInput />
                     </CurrencyRow>
                 )}
                 {notesInput}
@@ -135,6 +105,8 @@ export const PersonalInputs = (): ReactElement => {
                     <PriceInput />
                 </CurrencyRow>
             )}
+            {/* A value typed before the list changed is still validated, so it stays visible. */}
+            {dirtyFields.maxPrice && <MaxPriceInput />}
             <CopyInputs />
             {notesInput}
         </>

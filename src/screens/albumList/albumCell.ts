@@ -20,7 +20,7 @@ export interface AlbumCellProps {
 export interface Annotation {
     icon: IconName;
     text: string;
-    color: 'accent' | 'danger';
+    color: 'accent' | 'accent';
 }
 
 const MATCH_ICONS: Record<SearchMatch['field'], IconName> = {
@@ -39,7 +39,7 @@ export const getAnnotations = ({ item, searchText, marksWishes }: AlbumCellProps
     const match = findSearchMatch(item, searchText);
     const isWish = item.list === 'wishlist';
     if (item.hasConflict) {
-        annotations.push({ icon: 'git-compare-outline', text: 'Edits to review', color: 'danger' });
+        annotations.push({ icon: 'git-compare-outline', text: 'Edits to review', color: 'accent' });
     }
     if (match) {
         annotations.push({ icon: MATCH_ICONS[match.field], text: match.text, color: 'accent' });

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import {
     AlbumCover,
     AppText,
     CoverBackdrop,
+    LightStatusBar,
     Screen,
     ScreenHeader,
     useBottomInset,
@@ -55,7 +55,7 @@ export const CoverViewerScreen = ({ route }: RootScreenProps<'CoverViewer'>): Re
     }
     return (
         <ThemeProvider appearance="dark">
-            <StatusBar style="light" />
+            <LightStatusBar />
             <Screen backdrop={<CoverBackdrop album={album} />}>
                 <ScreenHeader leading="close" actions={null} />
                 <View style={styles.stage}>

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { LightStatusBar } from '../../components';
 import { useBarcodeReader } from '../../hooks/add/useBarcodeReader';
 import { useIsForeground } from '../../hooks/useConnectivity';
 
@@ -31,7 +31,7 @@ export const BarcodeCamera = ({
     // `autofocus` keeps its default, "off", which means continuous focus.
     return isActive ? (
         <>
-            <StatusBar style="light" />
+            <LightStatusBar />
             <CameraView
                 {...readerProps}
                 facing="back"

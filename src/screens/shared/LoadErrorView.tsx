@@ -18,7 +18,7 @@ export const LoadErrorView = ({
     <StateView
         icon="warning-outline"
         title={`Couldn't load ${subject}`}
-        message="Nothing was changed. Please try again."
+        message="Nothing was changed. Try again."
         bottomInset={bottomInset}
     >
         <Button label="Retry" icon="refresh" onPress={onRetry} />
