@@ -25,7 +25,6 @@ def create_dev_app(database_url: str, media_directory: Path | None = None) -> AP
         database_url=database_url,
         secret_key=os.environ.get("SECRET_KEY") or "development-only",
         cover_url_template=os.environ.get("COVER_URL_TEMPLATE") or covers.COVER_URL_TEMPLATE,
-        socket_allowed_origin="*",
         redis_url=None,  # No worker runs in development, so tasks must run inline.
     )
     settings.media_directory = media_directory or settings.media_directory

@@ -32,7 +32,6 @@ class Settings(DatabaseSettings):
     redis_key_prefix: str = "gatefold"
     ratelimit_enabled: bool = True
     trusted_proxy_count: int = Field(default=0, ge=0)
-    socket_allowed_origin: str | None = None
 
     smtp_host: str | None = None
     smtp_port: int = 587

@@ -49,7 +49,9 @@ def init_live_updates(app: Flask) -> None:
         "async_mode": "threading",
         "max_http_buffer_size": MAX_SOCKET_MESSAGE_BYTES,
         "transports": ["websocket"],
-        "cors_allowed_origins": settings.socket_allowed_origin,
+        # Phones send an Origin, which a proxy can make differ from the request's own. Any origin is
+        # safe, because a socket authenticates with a token and never with a cookie.
+        "cors_allowed_origins": "*",
     }
     if settings.redis_url:
         # The manager logs a failed publish and does not raise, so requests outlive an outage.

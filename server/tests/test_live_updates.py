@@ -1,4 +1,5 @@
 import pytest
+import socketio
 from sqlalchemy import select
 
 from gatefold.auth.models import SocketConnection
@@ -6,6 +7,8 @@ from gatefold.auth.tokens import hash_token
 from gatefold.live_updates import emit_to_device, get_socketio
 from tests.api_client import PASSWORD
 from tests.factories import build_album, build_image
+
+START_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
@@ -100,6 +103,22 @@ def test_revoked_token_loses_its_socket(
     client.open(path, method=method, json=body)
 
     assert [socket.is_connected() for socket in sockets] == expected_states
+
+
+def test_socket_connects_with_the_public_origin_of_a_proxy(client, process_group):
+    options = {"origin": "https://gatefold.example"}
+
+    with socketio.SimpleClient(
+        request_timeout=START_TIMEOUT_SECONDS, websocket_extra_options=options
+    ) as socket:
+        socket.connect(
+            process_group.start_gunicorn(),
+            auth={"token": client.token},
+            transports=["websocket"],
+            wait_timeout=START_TIMEOUT_SECONDS,
+        )
+
+        assert socket.connected
 
 
 def test_closed_socket_leaves_no_record(client, connect_socket, session):
