@@ -3,7 +3,7 @@
 import hashlib
 import secrets
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from gatefold.auth.models import AccessToken, Account, SocketConnection
@@ -11,6 +11,8 @@ from gatefold.auth.models import AccessToken, Account, SocketConnection
 TOKEN_BYTE_COUNT = 32
 # The form of bearer tokens, and of the device tokens that the app generates.
 TOKEN_PATTERN = r"^[A-Za-z0-9_-]{32,128}$"
+
+SELECT_ACCESS_TOKEN = select(AccessToken).where(AccessToken.token_hash == bindparam("token_hash"))
 
 
 def hash_token(token: str) -> str:
@@ -24,7 +26,7 @@ def issue_token(session: Session, account: Account) -> str:
 
 
 def find_access_token(session: Session, token: str) -> AccessToken | None:
-    return session.scalar(select(AccessToken).where(AccessToken.token_hash == hash_token(token)))
+    return session.scalar(SELECT_ACCESS_TOKEN, {"token_hash": hash_token(token)})
 
 
 def find_socket_ids(session: Session, *token_conditions: ColumnElement[bool]) -> list[str]:

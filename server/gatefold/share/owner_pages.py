@@ -2,7 +2,6 @@
 
 from flask import Response, abort, flash, redirect, render_template, request, session, url_for
 from flask.typing import ResponseReturnValue
-from sqlalchemy import select
 
 from gatefold.auth import service as accounts
 from gatefold.auth.models import AccessToken
@@ -12,7 +11,7 @@ from gatefold.auth.rate_limits import (
     limit_failed_form_logins_per_email,
     limit_requests_per_address,
 )
-from gatefold.auth.tokens import hash_token, issue_token
+from gatefold.auth.tokens import SELECT_ACCESS_TOKEN, hash_token, issue_token
 from gatefold.database import db
 from gatefold.rate_limits import limiter
 from gatefold.share.viewer import Viewer
@@ -33,7 +32,7 @@ def get_token_hash() -> str:
 
 def require_access_token(next_page: str | None = None) -> AccessToken:
     """Return the session's access token, or redirect to the sign-in page."""
-    access_token = db.session.scalar(select(AccessToken).filter_by(token_hash=get_token_hash()))
+    access_token = db.session.scalar(SELECT_ACCESS_TOKEN, {"token_hash": get_token_hash()})
     if access_token is None:
         abort(redirect(url_for("owner.sign_in", next=next_page), 303))
     return access_token

@@ -6,7 +6,7 @@ from uuid import UUID
 
 import orjson
 from psycopg import sql
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, func, literal, select
+from sqlalchemy import ARRAY, Text, Uuid, and_, any_, bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from gatefold.auth.locking import lock_account
@@ -20,6 +20,18 @@ from gatefold.sync.versions import AlbumRow, is_listed
 COLUMN_NAMES = [str(column.name) for column in Album.__table__.columns]
 COPY_STATEMENT = sql.SQL("COPY {} ({}) FROM STDIN").format(
     sql.Identifier(Album.__tablename__), sql.SQL(", ").join(map(sql.Identifier, COLUMN_NAMES))
+)
+
+# The subquery hides the owner from the planner. Statistics take a new account to be empty, and the
+# planner would then scan all of its rows on each push.
+IS_IN_BATCH = and_(
+    Album.owner_id == select(bindparam("owner_id", type_=Uuid)).scalar_subquery(),
+    Album.id == any_(bindparam("album_ids", type_=ARRAY(Text))),
+)
+SELECT_ROWS = select(Album.__table__).where(IS_IN_BATCH)
+DELETE_ROWS = delete(Album).where(IS_IN_BATCH)
+SELECT_LATEST_CURSOR = select(func.max(Album.server_updated_at)).where(
+    Album.owner_id == bindparam("owner_id")
 )
 
 
@@ -50,8 +62,8 @@ class AlbumBatch:
         self._owner_id = owner_id
         self._account = lock_account(session, owner_id)
         self._now = get_current_time()
-        latest_cursor = select(func.max(Album.server_updated_at)).filter_by(owner_id=owner_id)
-        self.initial_cursor = self.cursor = session.scalar(latest_cursor) or UNIX_EPOCH
+        latest_cursor = session.scalar(SELECT_LATEST_CURSOR, {"owner_id": owner_id})
+        self.initial_cursor = self.cursor = latest_cursor or UNIX_EPOCH
         self._stored_rows = self._load_rows(album_ids)
         self._written_rows: dict[str, AlbumRow] = {}
         self.album_count = self._account.album_count
@@ -94,8 +106,9 @@ class AlbumBatch:
             return
         replaced_rows = list(filter(None, map(self._stored_rows.get, self._written_rows)))
         if replaced_rows:
-            is_replaced = self._match_rows([row["id"] for row in replaced_rows])
-            self._session.connection().execute(delete(Album).where(is_replaced))
+            album_ids = [row["id"] for row in replaced_rows]
+            parameters = {"owner_id": self._owner_id, "album_ids": album_ids}
+            self._session.connection().execute(DELETE_ROWS, parameters)
         insert_rows(self._session, self._written_rows.values())
         self._account.album_count = self.album_count
         cover_keys = {row["custom_cover_key"] for row in replaced_rows} - {None}
@@ -105,13 +118,8 @@ class AlbumBatch:
     def _advance_cursor(self) -> None:
         self.cursor = max(self._now, self.cursor + MILLISECOND)
 
-    def _match_rows(self, album_ids: list[str]) -> ColumnElement[bool]:
-        # The subquery hides the owner from the planner. Statistics take a new account to be empty,
-        # and the planner would then scan all of its rows on each push.
-        owner_id = select(literal(self._owner_id)).scalar_subquery()
-        return (Album.owner_id == owner_id) & (Album.id == any_(literal(album_ids, ARRAY(Text))))
-
     def _load_rows(self, album_ids: list[str]) -> dict[str, AlbumRow | None]:
-        result = self._session.execute(select(Album.__table__).where(self._match_rows(album_ids)))
+        parameters = {"owner_id": self._owner_id, "album_ids": album_ids}
+        result = self._session.connection().execute(SELECT_ROWS, parameters)
         rows = {row.id: dict(zip(COLUMN_NAMES, row, strict=True)) for row in result}
         return {album_id: rows.get(album_id) for album_id in album_ids}

@@ -7,9 +7,11 @@ from sqlalchemy.orm import Session
 
 from gatefold.sync.models import SyncEpoch
 
+SELECT_EPOCH = select(SyncEpoch.__table__)
+
 
 def get_sync_epoch(session: Session) -> str:
-    return str(session.scalars(select(SyncEpoch.value)).one())
+    return str(session.scalars(SELECT_EPOCH).one())
 
 
 def rotate_sync_epoch(session: Session) -> None:

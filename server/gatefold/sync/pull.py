@@ -25,6 +25,12 @@ TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 IS_AFTER_CURSOR = (Album.owner_id == bindparam("owner_id")) & (
     Album.server_updated_at > bindparam("since")
 )
+SELECT_CANDIDATES = (
+    select(Album.server_updated_at, Album.byte_count)
+    .where(IS_AFTER_CURSOR)
+    .order_by(Album.server_updated_at)
+    .limit(bindparam("limit"))
+)
 
 
 @dataclass(frozen=True)
@@ -53,24 +59,18 @@ def build_page_statement() -> Executable:
     )
 
 
-PAGE_STATEMENT = build_page_statement()
+SELECT_PAGE = build_page_statement()
 
 
 def pull_page(session: Session, owner_id: UUID, since: datetime, limit: int) -> PulledPage:
     parameters = {"owner_id": owner_id, "since": since}
-    candidates = session.execute(
-        select(Album.server_updated_at, Album.byte_count)
-        .where(IS_AFTER_CURSOR)
-        .order_by(Album.server_updated_at)
-        .limit(limit + 1),
-        parameters,
-    ).all()
+    candidates = session.execute(SELECT_CANDIDATES, {**parameters, "limit": limit + 1}).all()
     if not candidates:
         return PulledPage([], since, has_more=False)
     running_sizes = list(accumulate(row.byte_count for row in candidates))
     row_count = min(bisect_left(running_sizes, PAGE_BYTE_THRESHOLD) + 1, len(candidates), limit)
     cursor = candidates[row_count - 1].server_updated_at
-    documents = list(session.scalars(PAGE_STATEMENT, {**parameters, "cursor": cursor}))
+    documents = list(session.scalars(SELECT_PAGE, {**parameters, "cursor": cursor}))
     # A row that a push rewrote between the two statements has moved to a later page.
     return PulledPage(documents, cursor, has_more=len(documents) < len(candidates))
 
