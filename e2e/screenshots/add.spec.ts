@@ -2,7 +2,7 @@ import { mergeTests, type Page, type Route } from '@playwright/test';
 
 import { buildDraft } from '../../test/support/factories';
 import { BARCODES, getRadio, openScanner, openSearch, typeBarcode } from '../support/addFlow';
-import { getButton, getField, getText, openApp, openTab, restartApp } from '../support/app';
+import { getButton, getField, openApp, openTab, restartApp } from '../support/app';
 import { test as cameraTest, denyCameraAccess } from '../support/camera';
 import { fetchSampleAlbum } from '../support/sampleAlbums';
 import { saveScreenshot, saveWhenVisible, test as screenshotTest } from '../support/screenshots';

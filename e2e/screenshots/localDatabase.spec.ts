@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { buildDraft } from '../../test/support/factories';
 import { getButton, openApp, openTab } from '../support/app';
 import { saveScreenshot, test } from '../support/screenshots';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Card, SectionLabel, StarRating } from '../../components';
 import { useSettingsStore } from '../../hooks/useSettingsStore';

@@ -10,10 +10,10 @@ interface AnnotationsProps {
 }
 
 export const Annotations = ({ annotations }: AnnotationsProps): ReactElement[] =>
-    annotations.map(({ icon, text, color }, index) => (
+    annotations.map(({ icon, text }, index) => (
         <View key={index} style={styles.line}>
-            <Icon name={icon} size={12} color={color} />
-            <AppText variant="caption" color={color} numberOfLines={1} style={styles.text}>
+            <Icon name={icon} size={12} color="accent" />
+            <AppText variant="caption" color="accent" numberOfLines={1} style={styles.text}>
                 {text}
             </AppText>
         </View>

@@ -20,7 +20,6 @@ export interface AlbumCellProps {
 export interface Annotation {
     icon: IconName;
     text: string;
-    color: 'accent' | 'accent';
 }
 
 const MATCH_ICONS: Record<SearchMatch['field'], IconName> = {
@@ -39,16 +38,16 @@ export const getAnnotations = ({ item, searchText, marksWishes }: AlbumCellProps
     const match = findSearchMatch(item, searchText);
     const isWish = item.list === 'wishlist';
     if (item.hasConflict) {
-        annotations.push({ icon: 'git-compare-outline', text: 'Edits to review', color: 'accent' });
+        annotations.push({ icon: 'git-compare-outline', text: 'Edits to review' });
     }
     if (match) {
-        annotations.push({ icon: MATCH_ICONS[match.field], text: match.text, color: 'accent' });
+        annotations.push({ icon: MATCH_ICONS[match.field], text: match.text });
     }
     if (isWish && marksWishes) {
-        annotations.push({ icon: 'heart', text: LIST_LABELS.wishlist, color: 'accent' });
+        annotations.push({ icon: 'heart', text: LIST_LABELS.wishlist });
     } else if (isWish && item.maxPrice) {
         const text = `Up to ${formatPrice(item.maxPrice, item.currency)}`;
-        annotations.push({ icon: 'pricetag-outline', text, color: 'accent' });
+        annotations.push({ icon: 'pricetag-outline', text });
     }
     return annotations;
 };
