@@ -27,7 +27,7 @@ export interface AlbumSelection {
 }
 
 export const useAlbumSelection = (criteria: AlbumCriteria): AlbumSelection => {
-    const { albums, database } = useRuntime();
+    const { database } = useRuntime();
     const { showError } = useFeedback();
     const updateAlbums = useUndoableUpdate();
     const { deleteAlbums } = useAlbumDeletion();

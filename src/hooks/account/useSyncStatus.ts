@@ -22,9 +22,11 @@ const useCurrentTime = (): number => {
     return currentTime;
 };
 
+/** Reads in one transaction, so that a sync cannot end between two of the summary's counts. */
 export const useSyncSummary = (): SyncSummary | undefined =>
-    useAlbumQuery([SYNC_QUERY_KEY, 'summary'], ({ database }) => readSyncSummary(database.executor))
-        .data;
+    useAlbumQuery([SYNC_QUERY_KEY, 'summary'], ({ database }) =>
+        database.runTransaction(readSyncSummary),
+    ).data;
 
 export const useSyncStatus = (summary: SyncSummary): SyncStatus =>
     getSyncStatus({

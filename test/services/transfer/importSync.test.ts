@@ -24,13 +24,18 @@ it('imports values past every limit as albums that the server accepts', async ()
 });
 
 describe('signing in after a restore', () => {
-    it('adds no duplicate or conflict copy, and receives later edits', async () => {
+    const restoreOutdatedBackup = async () => {
         const { account, phone, albumId } = await server.createSyncedPair();
         const backup = await exportFile(phone.runtime, 'backup');
         await phone.editAlbum(albumId, { notes: 'After the backup' });
         await phone.runSync();
         const newPhone = await server.createDevice();
         await importFile(newPhone.runtime, backup);
+        return { account, newPhone, albumId, backup };
+    };
+
+    it('adds no duplicate or conflict copy, and receives later edits', async () => {
+        const { account, newPhone, albumId } = await restoreOutdatedBackup();
 
         await newPhone.signIn(account);
 
@@ -40,9 +45,7 @@ describe('signing in after a restore', () => {
     });
 
     it("does not delete the account's albums when the restore was undone", async () => {
-        const { account, phone, albumId } = await server.createSyncedPair();
-        const newPhone = await server.createDevice();
-        await importFile(newPhone.runtime, await exportFile(phone.runtime, 'backup'));
+        const { account, newPhone, albumId } = await restoreOutdatedBackup();
         await newPhone.runtime.transfer.importer.undoLastImport();
 
         await newPhone.signIn(account);
@@ -51,9 +54,7 @@ describe('signing in after a restore', () => {
     });
 
     it("does not offer an undo that would delete the account's albums", async () => {
-        const { account, phone } = await server.createSyncedPair();
-        const newPhone = await server.createDevice();
-        await importFile(newPhone.runtime, await exportFile(phone.runtime, 'backup'));
+        const { account, newPhone } = await restoreOutdatedBackup();
 
         await newPhone.signIn(account);
 
@@ -61,12 +62,7 @@ describe('signing in after a restore', () => {
     });
 
     it("keeps the account's later edit when the restore was undone and repeated", async () => {
-        const { account, phone, albumId } = await server.createSyncedPair();
-        const backup = await exportFile(phone.runtime, 'backup');
-        await phone.editAlbum(albumId, { notes: 'After the backup' });
-        await phone.runSync();
-        const newPhone = await server.createDevice();
-        await importFile(newPhone.runtime, backup);
+        const { account, newPhone, backup } = await restoreOutdatedBackup();
         await newPhone.runtime.transfer.importer.undoLastImport();
         await importFile(newPhone.runtime, backup);
 
