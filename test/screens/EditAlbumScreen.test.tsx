@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildDraft, buildTracks } from '../support/factories';
 import {
     enterText,
     pressButton,
     pressPromptingButton,
+    pressRadio,
     pressText,
     renderApp,
 } from '../support/renderApp';
@@ -174,4 +175,17 @@ it('reorders tracks', async () => {
     await pressButton('Move Track 2 up');
 
     expect(getTrackTitles(await saveForm())).toEqual(['Track 2', 'Track 1']);
+});
+
+it('keeps an invalid maximum price editable after a new album switches to Collection', async () => {
+    await renderApp();
+    await pressButton('Add Album');
+    await pressRadio('Wish List');
+    await pressButton('Enter Manually');
+    await enterText('Maximum price', 'cheap');
+
+    await fireEvent.press(within(screen.getByLabelText('List')).getByText('Collection'));
+
+    expect(await screen.findByText('Your copy')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Maximum price')).toHaveDisplayValue('cheap');
 });
