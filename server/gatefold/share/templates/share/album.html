@@ -75,7 +75,7 @@
 <div class="column">
     {% for group in track_groups %}
     <section>
-        <div class="section-heading"><h2>{{ group.title }}</h2>{{ track_summary if loop.first }}</div>
+        <div class="section-heading"><h2>{{ group.title }}</h2>{{ "Total: " ~ track_summary if loop.first }}</div>
         <ol class="card rows">
             {% for track in group.tracks %}
             <li>
