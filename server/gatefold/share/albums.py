@@ -141,6 +141,6 @@ def _match_owner(owner_id: UUID) -> ColumnElement[bool]:
 
 def _match_words(words: list[str], *columns: InstrumentedAttribute[str]) -> ColumnElement[bool]:
     """Return the condition that each of `words` occurs in one of `columns`."""
-    return and_(
-        *(or_(*(column.contains(word, autoescape=True) for column in columns)) for word in words)
-    )
+    # strpos skips ahead by the length of the word, which LIKE does not.
+    conditions = [or_(*(func.strpos(column, word) > 0 for column in columns)) for word in words]
+    return and_(*conditions)
