@@ -11,9 +11,10 @@ import psycopg
 from flask import Flask
 from flask_sqlalchemy_lite import SQLAlchemy
 from psycopg.sql import Composed
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, MetaData, ScalarSelect, Text, bindparam, make_url, select
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session
+from sqlalchemy.types import TypeEngine
 
 from gatefold.config import get_settings
 
@@ -41,6 +42,15 @@ class Base(DeclarativeBase):
 def parse_database_url(database_url: str) -> URL:
     """Select the psycopg driver, so that a plain postgresql:// or postgres:// URL works."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def bind_opaque_parameter(name: str, value_type: TypeEngine[Any]) -> ScalarSelect[Any]:
+    """Return the parameter `name` as a subquery, which hides its value from the planner.
+
+    Statistics underestimate an account that has just grown, and a plan made for the actual values
+    can then read all of its rows.
+    """
+    return select(bindparam(name, type_=value_type)).scalar_subquery()
 
 
 @contextmanager

@@ -6,12 +6,12 @@ from uuid import UUID
 
 import orjson
 from psycopg import sql
-from sqlalchemy import ARRAY, Text, Uuid, and_, any_, bindparam, delete, func, select
+from sqlalchemy import ARRAY, Text, Uuid, and_, any_, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from gatefold.auth.locking import lock_account
 from gatefold.clock import MILLISECOND, UNIX_EPOCH, get_current_time
-from gatefold.database import open_copy
+from gatefold.database import bind_opaque_parameter, open_copy
 from gatefold.media.service import mark_covers_referenced
 from gatefold.sync.models import Album
 from gatefold.sync.search_columns import compute_search_columns
@@ -22,16 +22,19 @@ COPY_STATEMENT = sql.SQL("COPY {} ({}) FROM STDIN").format(
     sql.Identifier(Album.__tablename__), sql.SQL(", ").join(map(sql.Identifier, COLUMN_NAMES))
 )
 
-# The subquery hides the owner from the planner. Statistics take a new account to be empty, and the
-# planner would then scan all of its rows on each push.
+# Opaque parameters make the planner look up each id in the primary key.
 IS_IN_BATCH = and_(
-    Album.owner_id == select(bindparam("owner_id", type_=Uuid)).scalar_subquery(),
-    Album.id == any_(bindparam("album_ids", type_=ARRAY(Text))),
+    Album.owner_id == bind_opaque_parameter("owner_id", Uuid()),
+    Album.id == any_(bind_opaque_parameter("album_ids", ARRAY(Text)).cast(ARRAY(Text))),
 )
 SELECT_ROWS = select(Album.__table__).where(IS_IN_BATCH)
 DELETE_ROWS = delete(Album).where(IS_IN_BATCH)
-SELECT_LATEST_CURSOR = select(func.max(Album.server_updated_at)).where(
-    Album.owner_id == bindparam("owner_id")
+# For max(), the planner reads every row of an account that its statistics take to be empty.
+SELECT_LATEST_CURSOR = (
+    select(Album.server_updated_at)
+    .where(Album.owner_id == bindparam("owner_id"))
+    .order_by(Album.server_updated_at.desc())
+    .limit(1)
 )
 
 

@@ -8,12 +8,13 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, DateTime, Text, bindparam, cast, func, select
+from sqlalchemy import ColumnElement, DateTime, Integer, Text, bindparam, cast, func, select
 from sqlalchemy.orm import Session
 from sqlalchemy.sql import Executable
 
 from gatefold.auth.models import Account
 from gatefold.config import MEGABYTE
+from gatefold.database import bind_opaque_parameter
 from gatefold.sync.models import Album
 from gatefold.sync.schemas import PulledAlbum
 
@@ -25,11 +26,12 @@ TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 IS_AFTER_CURSOR = (Album.owner_id == bindparam("owner_id")) & (
     Album.server_updated_at > bindparam("since")
 )
+# An opaque limit makes the planner read the index in order instead of sorting the account's rows.
 SELECT_CANDIDATES = (
     select(Album.server_updated_at, Album.byte_count)
     .where(IS_AFTER_CURSOR)
     .order_by(Album.server_updated_at)
-    .limit(bindparam("limit"))
+    .limit(bind_opaque_parameter("limit", Integer()))
 )
 
 
