@@ -30,6 +30,15 @@ const message = 'Hermes does not implement this on every platform.';
 module.exports = defineConfig([
     globalIgnores(['build', 'server/.venv', 'android', 'ios', '**/.expo', '**/*.generated.ts']),
     expoConfig,
+    // tsc checks imported names, and these rules parse every dependency to do the same.
+    {
+        rules: {
+            'import/namespace': 'off',
+            'import/default': 'off',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
+        },
+    },
     {
         files: ['**/*.{ts,tsx}'],
         ignores: ['test/**', 'e2e/**'],

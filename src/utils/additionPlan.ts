@@ -9,6 +9,7 @@ import {
     DUPLICATE_TITLES,
     LISTED_TITLES,
 } from './ownershipLabels';
+import { getNameKey } from './text';
 
 /** An addition and the stored album that the user must decide about. */
 export interface AdditionMatch {
@@ -16,23 +17,34 @@ export interface AdditionMatch {
     album: Album;
 }
 
+export interface Duplicate {
+    addition: Addition;
+    /** Null when the addition repeats an earlier one of the same batch. */
+    album: Album | null;
+}
+
 export interface AdditionPlan {
-    duplicates: AdditionMatch[];
+    duplicates: Duplicate[];
     wishes: AdditionMatch[];
 }
 
 const MAX_LISTED_TITLE_COUNT = 5;
 
+const getDuplicateKey = ({ draft }: Addition): string =>
+    JSON.stringify([draft.list, draft.format, getNameKey(draft.artist), getNameKey(draft.title)]);
+
 /** `matchLists[index]` holds the stored albums that match `additions[index]`. */
 export const planAdditions = (additions: Addition[], matchLists: Album[][]): AdditionPlan => {
     const plan: AdditionPlan = { duplicates: [], wishes: [] };
     const assignedWishIds = new Set<string>();
+    const duplicateKeys = additions.map(getDuplicateKey);
     additions.forEach((addition, index) => {
         const matches = (matchLists[index] ?? []).filter(({ id }) => !assignedWishIds.has(id));
         const duplicate = findDuplicate(addition.draft, matches);
         const wish = findMovableWish(addition.draft, matches);
-        if (duplicate) {
-            plan.duplicates.push({ addition, album: duplicate });
+        const repeatsEarlierAddition = duplicateKeys.indexOf(getDuplicateKey(addition)) < index;
+        if (duplicate || repeatsEarlierAddition) {
+            plan.duplicates.push({ addition, album: duplicate ?? null });
         }
         if (wish) {
             plan.wishes.push({ addition, album: wish });
@@ -43,28 +55,31 @@ export const planAdditions = (additions: Addition[], matchLists: Album[][]): Add
 };
 
 /** Returns one line for each of the first `matches`. */
-const listTitles = (matches: AdditionMatch[]): string => {
-    const lines = matches
-        .slice(0, MAX_LISTED_TITLE_COUNT)
-        .map(({ album, addition }) =>
-            matches.length === 1 || isCopyOfRelease(album, addition.draft)
-                ? `“${album.title}”`
-                : `“${album.title}” (another pressing)`,
-        );
+const listTitles = (matches: (AdditionMatch | Duplicate)[]): string => {
+    const lines = matches.slice(0, MAX_LISTED_TITLE_COUNT).map(({ album, addition }) => {
+        if (!album) {
+            return `“${addition.draft.title}” (twice in this batch)`;
+        }
+        return matches.length === 1 || isCopyOfRelease(album, addition.draft)
+            ? `“${album.title}”`
+            : `“${album.title}” (another pressing)`;
+    });
     const omittedCount = matches.length - lines.length;
     return lines.join('\n') + (omittedCount > 0 ? `\nand ${omittedCount} more` : '');
 };
 
-export const buildDuplicateRequest = (duplicates: AdditionMatch[]): ConfirmationRequest => {
+export const buildDuplicateRequest = (duplicates: Duplicate[]): ConfirmationRequest => {
     const [first] = duplicates;
-    return first && duplicates.length === 1
+    return first?.album && duplicates.length === 1
         ? {
               title: DUPLICATE_TITLES[first.album.list],
               message: `${listTitles(duplicates)}\n${describeDuplicate(first.album, first.addition.draft)}`,
               confirmLabel: 'Add Anyway',
           }
         : {
-              title: `${duplicates.length} are already in your lists`,
+              title: duplicates.every(({ album }) => album)
+                  ? `${duplicates.length} are already in your lists`
+                  : formatCount(duplicates.length, 'possible duplicate'),
               message: listTitles(duplicates),
               confirmLabel: 'Add Anyway',
           };

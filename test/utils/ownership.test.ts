@@ -106,3 +106,11 @@ describe('labels', () => {
         expect(getOtherCopiesTitle(format, [buildAlbum()])).toBe(expected);
     });
 });
+
+it('reports a second pressing of an album in one batch as a duplicate', () => {
+    const additions = ['US', 'Japan'].map((country) => ({ draft: buildDraft({ country }) }));
+
+    expect(planAdditions(additions, [[], []]).duplicates).toEqual([
+        { addition: additions[1], album: null },
+    ]);
+});
