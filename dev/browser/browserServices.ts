@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { BackHandler } from 'react-native';
 
 import { createPhotoService } from '../../src/services/platform/photoService';
 import { createPortableServices } from '../../src/services/platform/portableServices';
@@ -13,6 +14,8 @@ const copyLink = (url: string): Promise<void> => navigator.clipboard.writeText(u
 /** Creates the services of the browser preview, with stand-ins for what only a phone has. */
 export const createBrowserServices = (apiUrl: string): Omit<Services, 'billing'> => {
     installBarcodeDetector();
+    // A browser has no Android back button, and react-native-web logs an error for each listener.
+    BackHandler.addEventListener = () => ({ remove: () => undefined });
 
     // A multiline TextInput grows with its text on a phone.
     document.head.insertAdjacentHTML(
