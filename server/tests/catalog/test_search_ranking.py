@@ -72,6 +72,23 @@ def test_pressings_of_one_album_do_not_displace_the_other_albums(add_releases, f
     assert fetch_values("title", artist="pink floyd")[:3] == ["The Wall", "Animals", "More"]
 
 
+@pytest.mark.parametrize("max_rare_frequency", [0, 1_000])
+def test_rare_and_common_words_rank_alike_across_popularity_tiers(
+    add_releases, fetch_values, monkeypatch, max_rare_frequency
+):
+    monkeypatch.setattr(prefilter, "MAX_RARE_TERM_FREQUENCY", max_rare_frequency)
+    add_releases(
+        build_release("Pink Floyd", "More"),
+        *build_pressings("Pink Floyd", "Meddle", 6),
+        *build_pressings("Pink Floyd", "Money", 2),
+        build_release("Pink Floyd", "Animals"),
+    )
+
+    titles = fetch_values("title", artist="pink floyd", title="m")
+
+    assert list(dict.fromkeys(titles)) == ["Meddle", "Money", "More"]
+
+
 def test_finds_a_rare_word_among_common_ones(add_releases, fetch_values, monkeypatch):
     monkeypatch.setattr(prefilter, "MAX_RARE_TERM_FREQUENCY", 2)
     add_releases(

@@ -5,6 +5,7 @@ every album with "the". So the index condition omits it, and the rules test the 
 """
 
 from collections import Counter
+from typing import NamedTuple
 
 from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
@@ -16,6 +17,8 @@ from gatefold.catalog.search.terms import Field, is_bigram, is_correctable
 
 MAX_RARE_TERM_FREQUENCY = 1_000
 MIN_RARE_PREFIX_LENGTH = 4
+# A shorter prefix has thousands of index entries.
+MIN_CHEAP_PREFIX_LENGTH = 4
 # Few albums share this many terms, even common ones.
 MIN_SELECTIVE_TERM_COUNT = 2
 
@@ -24,30 +27,52 @@ _SELECT_FREQUENCIES = select(CatalogTerm.term, CatalogTerm.frequency).where(
 )
 
 
-def build_prefilter(session: Session, query: SearchQuery) -> str | None:
-    """Return a tsquery for a superset of the matches of `query`, or None if none is cheaper."""
+class Prefilter(NamedTuple):
+    # Matches a superset of the albums that the query's rules match.
+    tsquery: str
+    # True if `tsquery` matches few albums in the whole catalog.
+    is_selective: bool
+
+
+def build_prefilter(session: Session, query: SearchQuery) -> Prefilter:
     names = list(query.values())
-    if sum(len(name.terms) for name in names) == 1:
-        return None
-    terms = [item for name in names for term in name.terms for item in name.list_spellings(term)]
-    rows = session.execute(_SELECT_FREQUENCIES, {"terms": terms})
-    frequencies = Counter({row.term: row.frequency for row in rows})
-    rare_terms = {
-        term for name in names for term in name.terms if _is_rare(name, term, frequencies)
-    }
+    rare_terms = _find_rare_terms(session, names)
     leading_terms = {term for name in names for term in name.terms[:-1]}
-    if not rare_terms and len(leading_terms) < MIN_SELECTIVE_TERM_COUNT:
-        return None
-    # A rare last term can still have common completions, so it needs the leading terms too.
-    indexed_terms = rare_terms if rare_terms & leading_terms else rare_terms | leading_terms
+    indexed_terms = _select_indexed_terms(names, leading_terms, rare_terms)
     clauses = [
         name.match_subset(required_terms, list(Field))
         for name in names
         if (required_terms := indexed_terms.intersection(name.terms))
     ]
+    tsquery = match_all(clauses)
     if len(names) == 1 and len(names[0].words) > 1:
-        return match_any([*clauses, match_artist_and_title(names[0].words)])
-    return match_all(clauses)
+        tsquery = match_any([tsquery, match_artist_and_title(names[0].words)])
+    # One rare last term is not selective: it can be the start of a common word.
+    return Prefilter(tsquery, is_selective=bool(rare_terms & leading_terms) or len(rare_terms) > 1)
+
+
+def _select_indexed_terms(
+    names: list[NameQuery], leading_terms: set[str], rare_terms: set[str]
+) -> set[str]:
+    """Return the terms that the index condition requires. The last term of a name is a prefix."""
+    if rare_terms & leading_terms:
+        return rare_terms
+    # A rare last term can still have common completions, so it needs the leading terms too.
+    if rare_terms or len(leading_terms) >= MIN_SELECTIVE_TERM_COUNT:
+        return rare_terms | leading_terms
+    terms = {term for name in names for term in name.terms}
+    cheap_terms = leading_terms | {term for term in terms if len(term) >= MIN_CHEAP_PREFIX_LENGTH}
+    return cheap_terms if len(cheap_terms) >= MIN_SELECTIVE_TERM_COUNT else terms
+
+
+def _find_rare_terms(session: Session, names: list[NameQuery]) -> set[str]:
+    # The index condition cannot omit the only term, so its frequency is not loaded.
+    if sum(len(name.terms) for name in names) == 1:
+        return set()
+    terms = [item for name in names for term in name.terms for item in name.list_spellings(term)]
+    rows = session.connection().execute(_SELECT_FREQUENCIES, {"terms": terms})
+    frequencies = Counter({row.term: row.frequency for row in rows})
+    return {term for name in names for term in name.terms if _is_rare(name, term, frequencies)}
 
 
 def _is_rare(name: NameQuery, term: str, frequencies: Counter[str]) -> bool:

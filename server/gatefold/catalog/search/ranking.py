@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from functools import cache
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Float, Select, bindparam, case, cast, func, select
+from sqlalchemy import ColumnElement, Float, Select, bindparam, case, cast, func, or_, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
@@ -42,7 +42,11 @@ class AlbumRanker:
     def find_matches(
         self, query: SearchQuery, tiers: Sequence[PopularityTier] = POPULARITY_TIERS
     ) -> list[AlbumMatch]:
-        return self.apply_rules(build_rules(query), tiers, build_prefilter(self.session, query))
+        rules, prefilter = build_rules(query), build_prefilter(self.session, query)
+        if prefilter.is_selective:
+            # Few albums match, so a statement per tier would cost more than a skipped tier saves.
+            return self._query_tiers(tiers, rules, prefilter.tsquery)
+        return self.apply_rules(rules, tiers, prefilter.tsquery)
 
     def apply_rules(
         self,
@@ -62,18 +66,18 @@ class AlbumRanker:
             tier_rules = [rule for rule in rules if rule.bonus >= min_bonus]
             if not tier_rules:
                 break
-            matches += self._query_tier(
-                tier, tier_rules, prefilter if tier_rules == rules else None
+            matches += self._query_tiers(
+                [tier], tier_rules, prefilter if tier_rules == rules else None
             )
             matches.sort(key=lambda match: (-match.score, match.lexeme_count, match.album_id))
             del matches[self.limit :]
         return matches
 
-    def _query_tier(
-        self, tier: PopularityTier, rules: list[MatchRule], prefilter: str | None
+    def _query_tiers(
+        self, tiers: Sequence[PopularityTier], rules: list[MatchRule], prefilter: str | None
     ) -> list[AlbumMatch]:
-        rows = self.session.execute(
-            _build_statement(tier, len(rules), self.release_format),
+        rows = self.session.connection().execute(
+            _build_statement(tuple(tiers), len(rules), self.release_format),
             {
                 **{f"rule_{index}": rule.tsquery for index, rule in enumerate(rules)},
                 **{f"bonus_{index}": rule.bonus for index, rule in enumerate(rules)},
@@ -93,19 +97,32 @@ def match_lexemes(tsquery: str | ColumnElement[str]) -> ColumnElement[bool]:
 
 @cache
 def _build_statement(
-    tier: PopularityTier, rule_count: int, release_format: ReleaseFormat | None
+    tiers: tuple[PopularityTier, ...], rule_count: int, release_format: ReleaseFormat | None
 ) -> Select[int, float, int, int, int]:
     conditions = [match_lexemes(bindparam(f"rule_{index}")) for index in range(rule_count)]
     rule_index = case(*[(condition, index) for index, condition in enumerate(conditions)])
-    bonuses = {index: bindparam(f"bonus_{index}", type_=Float) for index in range(rule_count)}
-    bonus = case(bonuses, value=rule_index)
-    score = (bonus + func.ln(CatalogAlbum.release_count, type_=Float) / math.log(2)).label("score")
-    lexeme_count = func.length(CatalogAlbum.lexemes).label("lexeme_count")
     pressing_count = _PRESSING_COUNT_COLUMNS[release_format]
+    candidates = (
+        select(
+            CatalogAlbum.id,
+            CatalogAlbum.release_count,
+            func.length(CatalogAlbum.lexemes).label("lexeme_count"),
+            pressing_count.label("pressing_count"),
+            rule_index.label("rule_index"),
+        )
+        .where(or_(*(tier.condition for tier in tiers)))
+        .where(match_lexemes(bindparam("index_condition")), pressing_count > 0)
+        # OFFSET prevents inlining, which would evaluate the rules at each use of rule_index.
+        .offset(0)
+        .subquery()
+        .columns
+    )
+    bonuses = {index: bindparam(f"bonus_{index}", type_=Float) for index in range(rule_count)}
+    bonus = case(bonuses, value=candidates.rule_index)
+    score = (bonus + func.ln(candidates.release_count, type_=Float) / math.log(2)).label("score")
     return (
-        select(CatalogAlbum.id, score, lexeme_count, pressing_count, rule_index)
-        .where(tier.condition, match_lexemes(bindparam("index_condition")))
-        .where(pressing_count > 0, rule_index.is_not(None))
-        .order_by(score.desc(), lexeme_count, CatalogAlbum.id)
+        select(candidates.id, score, *candidates["lexeme_count", "pressing_count", "rule_index"])
+        .where(candidates.rule_index.is_not(None))
+        .order_by(score.desc(), candidates.lexeme_count, candidates.id)
         .limit(bindparam("limit"))
     )

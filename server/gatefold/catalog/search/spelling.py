@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from gatefold.catalog.models import CatalogTerm
@@ -17,6 +17,12 @@ from gatefold.catalog.search.terms import (
 
 # Shared by the terms of one query, because its cost grows with the total.
 MAX_CORRECTION_COUNT = 48
+
+_SELECT_SIMILAR_TERMS = (
+    select(CatalogTerm.term)
+    .where(CatalogTerm.spelling_keys.overlap(bindparam("keys")))
+    .order_by(CatalogTerm.frequency.desc(), CatalogTerm.term)
+)
 
 
 def generate_corrected_queries(session: Session, query: SearchQuery) -> Iterator[SearchQuery]:
@@ -47,12 +53,7 @@ def generate_corrected_queries(session: Session, query: SearchQuery) -> Iterator
 def _load_similar_terms(session: Session, terms: set[str]) -> list[str]:
     """Return a superset of the catalog terms within one edit of `terms`, most frequent first."""
     spelling_keys = [key for term in terms for key in build_spelling_keys(term)]
-    statement = (
-        select(CatalogTerm.term)
-        .where(CatalogTerm.spelling_keys.overlap(spelling_keys))
-        .order_by(CatalogTerm.frequency.desc(), CatalogTerm.term)
-    )
-    return list(session.scalars(statement))
+    return list(session.connection().scalars(_SELECT_SIMILAR_TERMS, {"keys": spelling_keys}))
 
 
 def _select_corrections(terms: set[str], vocabulary: list[str]) -> dict[str, list[str]]:
