@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -10,12 +11,14 @@ from sqlalchemy import (
     ColumnElement,
     Row,
     Select,
+    SQLColumnExpression,
     Text,
     and_,
     any_,
+    bindparam,
+    cast,
     false,
     func,
-    literal,
     not_,
     null,
     or_,
@@ -50,13 +53,24 @@ LIST_COLUMNS = (
 )
 PUBLIC_COLUMNS = (*LIST_COLUMNS, Album.list, Album.genre, Album.tracks)
 
-SORT_ORDERS: dict[str, ColumnElement[Any]] = {
-    "artist": Album.artist_sort_key.asc(),
-    "title": Album.title_sort_key.asc(),
-    "newest": Album.release_year.desc().nulls_last(),
-    "oldest": Album.release_year.asc().nulls_last(),
-}
 TIE_BREAKERS = (Album.artist_sort_key, Album.release_year, Album.title_sort_key, Album.id)
+# YEAR_KEY_BASE plus or minus a year has five digits, so its text order equals its numeric order.
+YEAR_KEY_BASE = 20_000
+# PostgreSQL sorts faster when the first key has few ties, so a year's key includes the artist.
+# The key of an album without a year is null, which sorts last.
+SORT_KEYS: dict[str, SQLColumnExpression[str]] = {
+    "artist": Album.artist_sort_key,
+    "title": Album.title_sort_key,
+    "newest": cast(YEAR_KEY_BASE - Album.release_year, Text).concat(Album.artist_sort_key),
+    "oldest": cast(YEAR_KEY_BASE + Album.release_year, Text).concat(Album.artist_sort_key),
+}
+
+# Statements are built once, because building one costs as much as executing a short query.
+_HAS_OWNER = Album.owner_id == bindparam("owner_id")
+_COUNT_WISHLIST = select(func.count()).where(_HAS_OWNER, IS_LISTED, Album.list == "wishlist")
+_SELECT_BY_IDS = select(*LIST_COLUMNS).where(
+    _HAS_OWNER, Album.id == any_(bindparam("album_ids", type_=ARRAY(Text)))
+)
 
 
 @dataclass(frozen=True)
@@ -73,8 +87,7 @@ def get_album_page(session: Session, owner: Account, query: ListQuery) -> AlbumP
     album_counts = _count_albums(session, owner)
     page_size = PRINT_PAGE_SIZE if query.view == "print" else PAGE_SIZE
     pagination = Pagination(album_counts[query.list], page_size, query.page)
-    statement = _select_match_ids(owner.id, query)
-    matches = session.execute(statement.offset(pagination.offset).limit(page_size)).all()
+    matches = _find_matches(session, owner.id, query, pagination)
     if not matches and pagination.number > 1:
         return get_album_page(session, owner, query.model_copy(update={"page": 1}))
     if query.is_filtered:
@@ -107,31 +120,51 @@ def is_cover_listed(session: Session, owner_id: UUID, cover_key: str) -> bool:
 
 def _count_albums(session: Session, owner: Account) -> dict[str, int]:
     """Count only the wish list, which is usually short. The account holds the total."""
-    statement = select(func.count()).where(_match_owner(owner.id), Album.list == "wishlist")
-    wishlist_count = session.scalars(statement).one()
+    wishlist_count = session.connection().scalars(_COUNT_WISHLIST, {"owner_id": owner.id}).one()
     return {"collection": max(0, owner.album_count - wishlist_count), "wishlist": wishlist_count}
 
 
-def _select_match_ids(owner_id: UUID, query: ListQuery) -> Select[*tuple[Any, ...]]:
+def _find_matches(
+    session: Session, owner_id: UUID, query: ListQuery, pagination: Pagination
+) -> Sequence[AlbumRow]:
+    words = sorted(set(normalize_text(query.q).split()), key=len, reverse=True)
+    statement = _select_match_ids(query.format, query.sort, len(words), query.is_filtered)
+    parameters = {
+        "owner_id": owner_id,
+        "list": query.list,
+        "offset": pagination.offset,
+        "limit": pagination.page_size,
+        **{f"word_{index}": word for index, word in enumerate(words)},
+    }
+    return session.connection().execute(statement, parameters).all()
+
+
+@lru_cache
+def _select_match_ids(
+    album_format: str, sort: str, word_count: int, is_filtered: bool
+) -> Select[*tuple[Any, ...]]:
     """Select ids without content, so that the sort of a large list fits in memory."""
-    statement = select(Album.id).where(_match_owner(owner_id), Album.list == query.list)
-    if query.format != "all":
-        statement = statement.where(Album.format == query.format)
+    statement = select(Album.id).where(_HAS_OWNER, IS_LISTED, Album.list == bindparam("list"))
+    if album_format != "all":
+        statement = statement.where(Album.format == album_format)
     is_track_match: ColumnElement[bool] = false()
-    if words := sorted(set(normalize_text(query.q).split()), key=len, reverse=True):
-        is_match = _match_words(words, Album.search_text, Album.track_search_text)
-        is_track_match = not_(_match_words(words, Album.search_text))
+    if word_count:
+        is_match = _match_words(word_count, Album.search_text, Album.track_search_text)
+        is_track_match = not_(_match_words(word_count, Album.search_text))
         statement = statement.where(is_match).order_by(is_track_match)
-    match_count = func.count().over() if query.is_filtered else null()
-    return statement.order_by(SORT_ORDERS[query.sort], *TIE_BREAKERS).add_columns(
-        is_track_match.label("is_track_match"), match_count.label("match_count")
+    match_count = func.count().over() if is_filtered else null()
+    return (
+        statement.order_by(SORT_KEYS[sort], *TIE_BREAKERS)
+        .add_columns(is_track_match.label("is_track_match"), match_count.label("match_count"))
+        .offset(bindparam("offset"))
+        .limit(bindparam("limit"))
     )
 
 
 def _load_albums(session: Session, owner_id: UUID, album_ids: list[str]) -> list[AlbumRow]:
     positions = {album_id: position for position, album_id in enumerate(album_ids)}
-    has_id = Album.id == any_(literal(album_ids, ARRAY(Text)))
-    albums = session.execute(select(*LIST_COLUMNS).where(Album.owner_id == owner_id, has_id))
+    parameters = {"owner_id": owner_id, "album_ids": album_ids}
+    albums = session.connection().execute(_SELECT_BY_IDS, parameters).all()
     return sorted(albums, key=lambda album: positions[album.id])
 
 
@@ -139,8 +172,9 @@ def _match_owner(owner_id: UUID) -> ColumnElement[bool]:
     return and_(Album.owner_id == owner_id, IS_LISTED)
 
 
-def _match_words(words: list[str], *columns: InstrumentedAttribute[str]) -> ColumnElement[bool]:
-    """Return the condition that each of `words` occurs in one of `columns`."""
+def _match_words(word_count: int, *columns: InstrumentedAttribute[str]) -> ColumnElement[bool]:
+    """Return the condition that each parameter `word_<index>` occurs in one of `columns`."""
+    words = [bindparam(f"word_{index}", type_=Text) for index in range(word_count)]
     # strpos skips ahead by the length of the word, which LIKE does not.
     conditions = [or_(*(func.strpos(column, word) > 0 for column in columns)) for word in words]
     return and_(*conditions)

@@ -1,6 +1,7 @@
 """The state of a list page, which its query string holds."""
 
 from typing import Any, Literal
+from urllib.parse import urlencode
 
 from pydantic import BaseModel, ValidationError, ValidatorFunctionWrapHandler, field_validator
 from pydantic_core import PydanticUseDefault
@@ -36,3 +37,8 @@ class ListQuery(BaseModel, str_strip_whitespace=True):
     def build_parameters(self, **changes: Any) -> dict[str, Any]:
         """Return the query parameters that differ from their defaults after `changes`."""
         return self.model_copy(update=changes).model_dump(exclude_defaults=True)
+
+    def build_query_string(self, **changes: Any) -> str:
+        """Return `build_parameters` as a URL suffix, which is empty for the default state."""
+        parameters = self.build_parameters(**changes)
+        return f"?{urlencode(parameters)}" if parameters else ""

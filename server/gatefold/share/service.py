@@ -3,7 +3,7 @@
 import re
 import secrets
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from gatefold.auth.models import Account
@@ -11,6 +11,8 @@ from gatefold.auth.models import Account
 SLUG_BYTE_COUNT = 16
 # Hexadecimal, because messaging apps drop a trailing "-" or "_" from a link.
 SLUG_PATTERN = re.compile(r"[0-9a-f]+")
+
+_SELECT_BY_SLUG = select(Account).where(Account.share_slug == bindparam("slug"))
 
 
 def enable_sharing(session: Session, account: Account) -> str:
@@ -27,4 +29,4 @@ def replace_slug(account: Account) -> str:
 def find_sharing_account(session: Session, slug: str) -> Account | None:
     if not SLUG_PATTERN.fullmatch(slug):
         return None
-    return session.scalar(select(Account).where(Account.share_slug == slug))
+    return session.scalar(_SELECT_BY_SLUG, {"slug": slug})

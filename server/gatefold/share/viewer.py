@@ -1,9 +1,9 @@
 """Renders one account's list, album and cover responses for a shared link or for the owner."""
 
 from dataclasses import dataclass
-from functools import partial
+from functools import cached_property, partial
 from typing import Any, NamedTuple
-from urllib.parse import quote, urlencode
+from urllib.parse import quote
 
 from flask import Response, abort, make_response, render_template, request, url_for
 
@@ -49,6 +49,10 @@ class Viewer:
     @property
     def is_owner(self) -> bool:
         return self.slug is None
+
+    @cached_property
+    def list_path(self) -> str:
+        return self.build_url("show_list")
 
     def build_url(self, view_name: str, **values: Any) -> str:
         blueprint_name = "owner" if self.is_owner else "shared"
@@ -100,11 +104,10 @@ class Viewer:
     def _build_tiles(self, page: AlbumPage, query: ListQuery) -> list[AlbumTile]:
         # An album's URL carries the list's state, so that its back link restores that state.
         # It is concatenated because a url_for call per album would dominate the rendering time.
-        list_path = self.build_url("show_list")
-        query_string = f"?{urlencode(query.build_parameters())}".removesuffix("?")
+        query_string = query.build_query_string()
         return [
             AlbumTile(
-                url=f"{list_path}/albums/{quote(album.id)}{query_string}",
+                url=f"{self.list_path}/albums/{quote(album.id)}{query_string}",
                 cover_url=self.build_cover_url(album),
                 artist=album.artist,
                 title=album.title,
@@ -122,7 +125,7 @@ class Viewer:
         ]
 
     def _build_list_url(self, query: ListQuery, page: int = 1, **changes: Any) -> str:
-        return self.build_url("show_list", **query.build_parameters(page=page, **changes))
+        return self.list_path + query.build_query_string(page=page, **changes)
 
     def _render_page(self, template_name: str, query: ListQuery, **context: Any) -> Response:
         html = render_template(

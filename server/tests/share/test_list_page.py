@@ -45,6 +45,15 @@ def test_sort_orders_the_albums(add_album, open_shared_page, sort, expected_titl
     assert get_titles(open_shared_page(sort=sort)) == list(expected_titles)
 
 
+@pytest.mark.parametrize("sort", ["newest", "oldest"])
+@pytest.mark.parametrize("year", [1970, None])
+def test_albums_of_one_year_are_ordered_by_artist(add_album, open_shared_page, sort, year):
+    for artist, title in (("Queen", "A"), ("ABBA", "B"), ("Queen Latifah", "C")):
+        add_album(artist=artist, title=title, releaseYear=year)
+
+    assert get_titles(open_shared_page(sort=sort)) == ["B", "A", "C"]
+
+
 @pytest.mark.parametrize(
     ("fields", "search"),
     [

@@ -15,7 +15,7 @@
 {% endif %}
 {% endblock %}
 
-{% block home_url %}{{ viewer.build_url("show_list") }}{% endblock %}
+{% block home_url %}{{ viewer.list_path }}{% endblock %}
 
 {% block actions %}
 {% if viewer.is_owner %}{{ sign_out_form(url_for("owner.sign_out")) }}{% else %}<span class="badge">Read-only</span>{% endif %}

@@ -5,7 +5,7 @@
         <a href="{{ build_list_url(list=value) }}" {% if value == query.list %}aria-current="page"{% endif %}>{{ label }}</a>
         {% endfor %}
     </nav>
-    <form class="search" role="search" action="{{ viewer.build_url('show_list') }}">
+    <form class="search" role="search" action="{{ viewer.list_path }}">
         {% for name, value in query.build_parameters(q="", page=1).items() %}
         <input type="hidden" name="{{ name }}" value="{{ value }}">
         {% endfor %}
