@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { CoverUriContext, OverlayProvider, UnreadReplyCountContext } from './src/components';
+import { useCollectionPreload } from './src/hooks/useCollectionPreload';
 import { useCoverUriResolver } from './src/hooks/useCoverUriResolver';
 import { RuntimeContext } from './src/hooks/useRuntime';
 import { useStartup } from './src/hooks/useStartup';
@@ -24,14 +25,18 @@ import { logError } from './src/utils/errors';
 
 SplashScreen.preventAutoHideAsync().catch(logError);
 
-const ThemedNavigation = (): ReactElement => {
+const ThemedNavigation = (): ReactElement | null => {
     const theme = useTheme();
     const getCoverUri = useCoverUriResolver();
     const unreadReplyCount = useUnreadReplyCount();
+    const preload = useCollectionPreload();
+    if (!preload.isSettled) {
+        return null;
+    }
     return (
         <CoverUriContext value={getCoverUri}>
             <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-            <NavigationContainer theme={createNavigationTheme(theme)}>
+            <NavigationContainer theme={createNavigationTheme(theme)} onReady={SplashScreen.hide}>
                 <UnreadReplyCountContext value={unreadReplyCount}>
                     <OverlayProvider>
                         <RootNavigator />
@@ -63,10 +68,10 @@ export const App = ({ services }: { services: Services }): ReactElement | null =
     const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
 
     useEffect(() => {
-        if (!isLoading) {
+        if (!isLoading && startup.status === 'failed') {
             SplashScreen.hide();
         }
-    }, [isLoading]);
+    }, [isLoading, startup.status]);
 
     if (isLoading) {
         return null;

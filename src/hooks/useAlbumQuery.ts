@@ -11,6 +11,12 @@ type AlbumQueryOptions<Data> = Pick<
     'enabled' | 'placeholderData' | 'gcTime'
 >;
 
+/** Builds the options of a query that stays fresh until the next album write. */
+export const buildAlbumQueryOptions = <Data>(
+    key: readonly unknown[],
+    queryFn: () => Promise<Data>,
+): UseQueryOptions<Data> => ({ queryKey: [ALBUM_QUERY_KEY, ...key], queryFn, staleTime: Infinity });
+
 /** Reads from the database, and reads again after each album write while the screen is focused. */
 export const useAlbumQuery = <Data>(
     key: readonly unknown[],
@@ -19,9 +25,7 @@ export const useAlbumQuery = <Data>(
 ): UseQueryResult<Data> => {
     const runtime = useRuntime();
     return useQuery({
-        queryKey: [ALBUM_QUERY_KEY, ...key],
-        queryFn: async () => readData(runtime),
-        staleTime: Infinity,
+        ...buildAlbumQueryOptions(key, async () => readData(runtime)),
         subscribed: useIsFocused(),
         ...options,
     });

@@ -1,14 +1,12 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 
-import {
-    countMatchingAlbums,
-    findLetterOffset,
-    readAlbumListItems,
-} from '../services/albums/albumListQueries';
+import { countMatchingAlbums, findLetterOffset } from '../services/albums/albumListQueries';
+import type { AlbumListReader } from '../services/albums/albumListReader';
 import type { AlbumCounts } from '../types/album';
-import type { AlbumListItem, AlbumListQuery } from '../types/albumList';
-import { useAlbumQuery } from './useAlbumQuery';
+import type { AlbumListItem, AlbumListQuery, RangeBounds } from '../types/albumList';
+import { buildAlbumQueryOptions, useAlbumQuery } from './useAlbumQuery';
 import { useRuntime } from './useRuntime';
 
 /** The albums from index `offset` onward that are held in memory. */
@@ -45,29 +43,43 @@ const getItemCount = (
     return isLast ? endIndex : Math.max(matchCount, endIndex);
 };
 
+export const getRangeBounds = (pageIndex: number, pageSize: number): RangeBounds => {
+    const offset = Math.max(pageIndex - 1, 0) * pageSize;
+    return { offset, limit: (pageIndex + 2) * pageSize - offset };
+};
+
+export const buildRangeQueryOptions = (
+    reader: AlbumListReader,
+    query: AlbumListQuery,
+    { offset, limit }: RangeBounds,
+): UseQueryOptions<AlbumRange> => ({
+    ...buildAlbumQueryOptions(['listRange', query, offset, limit], async () => {
+        const items = await reader.readItems(query, { offset, limit });
+        return { query, offset, items, isLast: items.length < limit };
+    }),
+    gcTime: 0,
+});
+
 /**
  * Reads the page of albums at the visible index and one page on either side, so that memory use
  * does not depend on the size of the list. `query` must be memoized: a new one starts at index 0.
  */
 export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWindow => {
-    const { executor } = useRuntime().database;
+    const { albumListReader, database } = useRuntime();
+    const { executor } = database;
     const [pageIndex, setPageIndex] = useState(0);
     const [previous, setPrevious] = useState({ query, pageSize });
     if (previous.query !== query || previous.pageSize !== pageSize) {
         setPrevious({ query, pageSize });
         setPageIndex(0);
     }
-    const offset = Math.max(pageIndex - 1, 0) * pageSize;
-    const limit = (pageIndex + 2) * pageSize - offset;
+    const bounds = getRangeBounds(pageIndex, pageSize);
 
-    const rangeResult = useAlbumQuery(
-        ['listRange', query, offset, limit],
-        async (): Promise<AlbumRange> => {
-            const items = await readAlbumListItems(executor, query, { offset, limit });
-            return { query, offset, items, isLast: items.length < limit };
-        },
-        { placeholderData: keepPreviousData, gcTime: 0 },
-    );
+    const rangeResult = useQuery({
+        ...buildRangeQueryOptions(albumListReader, query, bounds),
+        subscribed: useIsFocused(),
+        placeholderData: keepPreviousData,
+    });
     const range = rangeResult.data;
     const isLoading = rangeResult.isPending || rangeResult.isPlaceholderData;
 
@@ -86,7 +98,7 @@ export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWi
 
     const itemCount = range ? getItemCount(range, counts) : 0;
     // After a bulk deletion the window can lie past the end of the list.
-    if (!isLoading && pageIndex > 0 && offset >= itemCount) {
+    if (!isLoading && pageIndex > 0 && bounds.offset >= itemCount) {
         setPageIndex(Math.floor(itemCount / pageSize));
     }
 

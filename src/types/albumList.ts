@@ -12,6 +12,11 @@ export type AlbumSort = Pick<ListPreferences, 'sortKey' | 'sortDirection'>;
 
 export interface AlbumListQuery extends AlbumCriteria, AlbumSort {}
 
+export interface RangeBounds {
+    offset: number;
+    limit: number;
+}
+
 /** The searched values that a row does not otherwise show. */
 export type SearchDetails = Pick<
     Album,

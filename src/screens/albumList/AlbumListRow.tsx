@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AlbumRow, AppText } from '../../components';
 import { FORMAT_LABELS } from '../../utils/labels';
-import { type AlbumCellProps, getAnnotations, getPressableProps } from './albumCell';
+import { type AlbumCellProps, areCellPropsEqual, getPressableProps } from './albumCell';
 import { Annotations } from './Annotations';
 import { SelectionMark } from './SelectionMark';
 
 export const AlbumListRow = memo(function AlbumListRow(props: AlbumCellProps): ReactElement {
-    const { item, isSelected } = props;
-    const annotations = getAnnotations(props);
+    const { item, annotations, isSelected } = props;
     const trailing = (
         <>
             <View style={styles.details}>
@@ -27,7 +26,7 @@ export const AlbumListRow = memo(function AlbumListRow(props: AlbumCellProps): R
     );
     return (
         <AlbumRow
-            {...getPressableProps(props, annotations)}
+            {...getPressableProps(props)}
             album={item}
             format={item.format}
             lines={[item.artist]}
@@ -36,7 +35,7 @@ export const AlbumListRow = memo(function AlbumListRow(props: AlbumCellProps): R
             <Annotations annotations={annotations} />
         </AlbumRow>
     );
-});
+}, areCellPropsEqual);
 
 const styles = StyleSheet.create({
     details: { alignItems: 'flex-end' },

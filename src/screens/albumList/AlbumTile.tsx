@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AlbumCover, AppPressable, AppText, getCoverRadius, Skeleton } from '../../components';
 import { SPACING } from '../../theme';
 import { FORMAT_LABELS, joinDetails } from '../../utils/labels';
-import { type AlbumCellProps, getAnnotations, getPressableProps } from './albumCell';
+import { type AlbumCellProps, areCellPropsEqual, getPressableProps } from './albumCell';
 import { Annotations } from './Annotations';
 import { SelectionMark } from './SelectionMark';
 
 export const AlbumTile = memo(function AlbumTile(props: AlbumCellProps): ReactElement {
-    const { item, width, isSelected } = props;
-    const annotations = getAnnotations(props);
+    const { item, annotations, width, isSelected } = props;
     return (
-        <AppPressable {...getPressableProps(props, annotations)} style={styles.tile}>
+        <AppPressable {...getPressableProps(props)} style={styles.tile}>
             <AlbumCover album={item} size={width} />
             {isSelected !== undefined && (
                 <SelectionMark isSelected={isSelected} style={styles.mark} />
@@ -29,7 +28,7 @@ export const AlbumTile = memo(function AlbumTile(props: AlbumCellProps): ReactEl
             <Annotations annotations={annotations} />
         </AppPressable>
     );
-});
+}, areCellPropsEqual);
 
 export const SkeletonTile = ({ width }: Pick<AlbumCellProps, 'width'>): ReactElement => (
     <View style={styles.tile}>

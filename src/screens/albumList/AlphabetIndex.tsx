@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useRef, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components';
@@ -55,6 +55,8 @@ export const AlphabetIndex = ({
     const [height, setHeight] = useState(MAX_HEIGHT);
     const [selectedIndex, setSelectedIndex] = useState(0);
     const [isDragging, setIsDragging] = useState(false);
+    // The letters mount in a second render, so that they do not delay the rows.
+    const areLettersShown = useDeferredValue(true, false);
     const trackPageY = useRef(0);
     const letters = isDescending ? DESCENDING_LETTERS : ASCENDING_LETTERS;
     const letterHeight = Math.max(height / letters.length, 1);
@@ -107,7 +109,7 @@ export const AlphabetIndex = ({
                 onResponderTerminate={() => setIsDragging(false)}
                 style={styles.track}
             >
-                <Letters letters={letters} stride={stride} />
+                {areLettersShown && <Letters letters={letters} stride={stride} />}
                 {isDragging && (
                     <View
                         style={[

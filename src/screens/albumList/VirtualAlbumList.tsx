@@ -7,16 +7,19 @@ import { SkeletonRow } from '../../components';
 import type { AlbumSelection } from '../../hooks/useAlbumSelection';
 import type { AlbumRange, AlbumWindow } from '../../hooks/useAlbumWindow';
 import { useFeedback } from '../../hooks/useFeedback';
+import type { ColumnLayout } from '../../hooks/useColumnLayout';
 import { SPACING } from '../../theme';
 import type { AlbumListItem } from '../../types/albumList';
+import { getAnnotations } from './albumCell';
 import { AlbumListRow } from './AlbumListRow';
 import { AlbumTile, SkeletonTile } from './AlbumTile';
 import { ALPHABET_INDEX_WIDTH, AlphabetIndex } from './AlphabetIndex';
-import type { ColumnLayout } from './useColumnLayout';
 
 const MIN_INDEXED_ITEM_COUNT = 10;
 const DRAW_DISTANCE = 160;
 const POSITION_MAINTENANCE = { disabled: true };
+/** By default FlashList mounts two rows per layout pass. It mounts only visible rows either way. */
+const INITIAL_DRAW_PROPS = { initialDrawBatchSize: 16 };
 
 /** Null stands for an album that is not loaded. */
 type CellItem = AlbumListItem | null;
@@ -87,8 +90,7 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
                         <Cell
                             item={item}
                             width={cellWidth}
-                            searchText={searchText}
-                            marksWishes={!filter.list}
+                            annotations={getAnnotations(item, searchText, !filter.list)}
                             isSelected={selectedIds.size > 0 ? selectedIds.has(item.id) : undefined}
                             onOpen={openAlbum}
                             onToggle={toggleAlbum}
@@ -122,6 +124,7 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
                 renderItem={renderItem}
                 numColumns={columnCount}
                 drawDistance={DRAW_DISTANCE}
+                overrideProps={INITIAL_DRAW_PROPS}
                 // iOS ignores the status bar tap when several scroll views accept it.
                 scrollsToTop={isFocused}
                 maintainVisibleContentPosition={POSITION_MAINTENANCE}

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import type { AppPressableProps, IconName } from '../../components';
 import type { AlbumListItem } from '../../types/albumList';
 import { findSearchMatch, type SearchMatch } from '../../utils/albumSearch';
@@ -8,9 +10,7 @@ import { formatPrice } from '../../utils/price';
 export interface AlbumCellProps {
     item: AlbumListItem;
     width: number;
-    searchText: string;
-    /** True where both lists are shown together. */
-    marksWishes: boolean;
+    annotations: Annotation[];
     /** Undefined outside selection mode. */
     isSelected: boolean | undefined;
     onOpen: (albumId: string) => void;
@@ -33,7 +33,16 @@ const MATCH_ICONS: Record<SearchMatch['field'], IconName> = {
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
-export const getAnnotations = ({ item, searchText, marksWishes }: AlbumCellProps): Annotation[] => {
+/** Compares by value, since each keystroke and each page read creates new items. */
+export const areCellPropsEqual = (previous: AlbumCellProps, next: AlbumCellProps): boolean =>
+    previous.item.id === next.item.id && replaceEqualDeep(previous, next) === previous;
+
+/** `marksWishes` is true where both lists are shown together. */
+export const getAnnotations = (
+    item: AlbumListItem,
+    searchText: string,
+    marksWishes: boolean,
+): Annotation[] => {
     const annotations: Annotation[] = [];
     const match = findSearchMatch(item, searchText);
     const isWish = item.list === 'wishlist';
@@ -52,10 +61,13 @@ export const getAnnotations = ({ item, searchText, marksWishes }: AlbumCellProps
     return annotations;
 };
 
-export const getPressableProps = (
-    { item, isSelected, onOpen, onToggle }: AlbumCellProps,
-    annotations: Annotation[],
-): Omit<AppPressableProps, 'children' | 'style'> => {
+export const getPressableProps = ({
+    item,
+    annotations,
+    isSelected,
+    onOpen,
+    onToggle,
+}: AlbumCellProps): Omit<AppPressableProps, 'children' | 'style'> => {
     const { id, title, artist, format, releaseYear } = item;
     const isSelecting = isSelected !== undefined;
     const labelParts = [

@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 
 import { type AlbumSelection, useAlbumSelection } from '../../hooks/useAlbumSelection';
 import { type AlbumWindow, useAlbumWindow } from '../../hooks/useAlbumWindow';
+import { type ColumnLayout, useColumnLayout } from '../../hooks/useColumnLayout';
 import type { AlbumFormat } from '../../types/album';
 import type { AlbumFilter } from '../../types/albumFilter';
 import type { AlbumListQuery } from '../../types/albumList';
 import type { ListPreferences } from '../../types/settings';
-import { type ColumnLayout, useColumnLayout } from './useColumnLayout';
 
 interface AlbumBrowserOptions {
     /** Must keep its identity between renders. */

@@ -7,9 +7,11 @@ import type {
     AlbumListItem,
     AlbumListQuery,
     AlbumSort,
+    RangeBounds,
 } from '../../types/albumList';
 import { getSearchTerms } from '../../utils/albumSearch';
 import { getNameKey, normalizeText } from '../../utils/text';
+import { isAnyOf } from '../database/bulkStatements';
 import type { SqlExecutor } from '../database/database';
 import { albumListings as listings } from '../database/schema/albumListings';
 import { albums } from '../database/schema/albums';
@@ -87,11 +89,15 @@ const buildSortOrder = ({ sortKey, sortDirection }: AlbumSort): SQL[] => {
     }
 };
 
-/** Returns a range of the sorted albums. In a search, artist and title matches come first. */
+/**
+ * Returns a range of the sorted albums. In a search, artist and title matches come first.
+ * `candidateIds`, if given, limits the albums that are examined.
+ */
 export const readAlbumListItems = (
     executor: SqlExecutor,
     query: AlbumListQuery,
-    { offset, limit }: { offset: number; limit: number },
+    { offset, limit }: RangeBounds,
+    candidateIds?: string[],
 ): Promise<AlbumListItem[]> => {
     const nameMatch = buildNameMatch(query.searchText);
     const order = [...(nameMatch ? [desc(nameMatch)] : []), ...buildSortOrder(query)];
@@ -99,7 +105,7 @@ export const readAlbumListItems = (
     const rowIds = executor
         .select({ rowId: ROW_ID })
         .from(listings)
-        .where(buildCondition(query))
+        .where(and(candidateIds && isAnyOf(listings.id, candidateIds), buildCondition(query)))
         .orderBy(...order)
         .limit(limit)
         .offset(offset);

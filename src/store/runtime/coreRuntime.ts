@@ -1,3 +1,4 @@
+import { createAlbumListReader, type AlbumListReader } from '../../services/albums/albumListReader';
 import { createAlbumService, type AlbumService } from '../../services/albums/albumService';
 import { createCoverService, type CoverService } from '../../services/covers/coverService';
 import { combineUnsubscribes } from '../../utils/subscriptions';
@@ -13,6 +14,7 @@ export const ALBUM_QUERY_KEY = 'albums';
 export interface CoreRuntime extends BaseRuntime, Startable {
     unlock: UnlockRuntime;
     albums: AlbumService;
+    albumListReader: AlbumListReader;
     covers: CoverService;
 }
 
@@ -27,15 +29,18 @@ export const createCoreRuntime = async (base: BaseRuntime): Promise<CoreRuntime>
         isUnlocked: () => unlock.entitlementStore.getState().isUnlocked,
         getOwnerId: base.getUserId,
     });
+    const albumListReader = createAlbumListReader(database.executor);
 
     return {
         ...base,
         unlock,
         albums,
+        albumListReader,
         covers,
         start: () =>
             combineUnsubscribes([
                 trackConnectivity(connectivityStore, services),
+                albums.subscribe(albumListReader.clearCache),
                 albums.subscribe(() =>
                     queryClient.invalidateQueries({ queryKey: [ALBUM_QUERY_KEY] }),
                 ),

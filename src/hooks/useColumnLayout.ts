@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ListPreferences } from '../../types/settings';
+import type { ListPreferences } from '../types/settings';
 
 const LAYOUT_METRICS = {
     list: { minColumnCount: 1, minColumnWidth: 360, gap: 32, rowsPerPage: 18 },
