@@ -26,6 +26,8 @@ const createPhoneProject = (platform, testPattern) => ({
 
 module.exports = {
     testTimeout: 120_000,
+    // Many tests wait on a server process, so every core gets a worker.
+    maxWorkers: '100%',
     projects: [
         {
             displayName: 'node',
