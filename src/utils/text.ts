@@ -20,6 +20,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
+const isAscii = (text: string): boolean => !NON_ASCII_CHARACTER.test(text);
+
 const foldText = (text: string): string =>
     text
         .normalize('NFKD')
@@ -32,12 +34,11 @@ const foldText = (text: string): string =>
  * Text that consists of punctuation alone, such as "!!!", keeps it.
  */
 export const normalizeText = (text: string): string => {
-    // Most text is ASCII, which needs neither folding nor the slower Unicode character classes.
-    const isAscii = !NON_ASCII_CHARACTER.test(text);
-    const foldedText = isAscii ? text.toLowerCase() : foldText(text);
-    const separators = isAscii ? NON_WORD_ASCII_CHARACTERS : NON_WORD_CHARACTERS;
-    const words = foldedText.replace(APOSTROPHES, '').replace(separators, ' ').trim();
-    return words || foldedText.trim();
+    const foldedText = isAscii(text) ? text.toLowerCase() : foldText(text);
+    const joinedText = foldedText.replace(APOSTROPHES, '');
+    // Most text is ASCII by now, and does not need the slower Unicode character classes.
+    const separators = isAscii(joinedText) ? NON_WORD_ASCII_CHARACTERS : NON_WORD_CHARACTERS;
+    return joinedText.replace(separators, ' ').trim() || foldedText.trim();
 };
 
 /** Returns the key that an artist or title is sorted and matched by: "The Beatles" is "beatles". */
