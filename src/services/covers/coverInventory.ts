@@ -1,4 +1,4 @@
-import { isNotNull, or } from 'drizzle-orm';
+import { type Column, sql } from 'drizzle-orm';
 
 import { getCustomCoverFileName, getProviderCoverFileName } from '../../utils/coverFileNames';
 import type { SqlExecutor } from '../database/database';
@@ -13,32 +13,30 @@ export interface CoverInventory {
     unusedFileNames: string[];
 }
 
+/** Reads from the column's index, as one JSON value: searches wait while the statement runs. */
+const readReferences = async (executor: SqlExecutor, column: Column): Promise<string[]> => {
+    const [referencesJson] = await executor.get<[string]>(
+        sql`SELECT json_group_array(${column}) FROM ${albums} WHERE ${column} IS NOT NULL`,
+    );
+    return JSON.parse(referencesJson);
+};
+
 export const buildCoverInventory = async (
     executor: SqlExecutor,
     fileNames: string[],
 ): Promise<CoverInventory> => {
-    const references = await executor
-        .select({ coverUrl: albums.coverUrl, customCoverKey: albums.customCoverKey })
-        .from(albums)
-        .where(or(isNotNull(albums.coverUrl), isNotNull(albums.customCoverKey)));
+    const coverUrls = await readReferences(executor, albums.coverUrl);
+    const coverKeys = await readReferences(executor, albums.customCoverKey);
 
     const existingFileNames = new Set(fileNames);
     const unusedFileNames = new Set(fileNames);
-    const missingUrls: string[] = [];
-    const missingKeys: string[] = [];
     /** Returns whether the file exists. */
     const markFileUsed = (fileName: string): boolean => {
         unusedFileNames.delete(fileName);
         return existingFileNames.has(fileName);
     };
 
-    for (const { coverUrl, customCoverKey } of references) {
-        if (customCoverKey && !markFileUsed(getCustomCoverFileName(customCoverKey))) {
-            missingKeys.push(customCoverKey);
-        }
-        if (coverUrl && !markFileUsed(getProviderCoverFileName(coverUrl))) {
-            missingUrls.push(coverUrl);
-        }
-    }
+    const missingUrls = coverUrls.filter((url) => !markFileUsed(getProviderCoverFileName(url)));
+    const missingKeys = coverKeys.filter((key) => !markFileUsed(getCustomCoverFileName(key)));
     return { missingUrls, missingKeys, unusedFileNames: [...unusedFileNames] };
 };

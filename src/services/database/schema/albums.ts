@@ -54,5 +54,8 @@ export const albums = sqliteTable(
         index('albums_custom_covers')
             .on(table.customCoverKey, table.syncState)
             .where(sql`custom_cover_key IS NOT NULL`),
+        index('albums_cover_urls')
+            .on(table.coverUrl)
+            .where(sql`cover_url IS NOT NULL`),
     ],
 );
