@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 
-import { countMatchingAlbums, findLetterOffset } from '../services/albums/albumListQueries';
+import { findLetterOffset } from '../services/albums/albumListQueries';
 import type { AlbumListReader } from '../services/albums/albumListReader';
 import type { AlbumCounts } from '../types/album';
 import type { AlbumListItem, AlbumListQuery, RangeBounds } from '../types/albumList';
@@ -17,6 +17,10 @@ export interface AlbumRange {
     isLast: boolean;
 }
 
+export interface SearchCounts extends AlbumCounts {
+    searchText: string;
+}
+
 export interface AlbumWindow {
     /** Undefined until the first read ends. It keeps the previous result during later reads. */
     range: AlbumRange | undefined;
@@ -24,7 +28,7 @@ export interface AlbumWindow {
     error: Error | null;
     itemCount: number;
     /** During a search, the matches in each list. */
-    searchCounts: AlbumCounts | undefined;
+    searchCounts: SearchCounts | undefined;
     setVisibleIndex(index: number): void;
     findLetterIndex(query: AlbumListQuery, letter: string): Promise<number>;
     retry(): void;
@@ -43,7 +47,11 @@ const getItemCount = (
     return isLast ? endIndex : Math.max(matchCount, endIndex);
 };
 
-export const getRangeBounds = (pageIndex: number, pageSize: number): RangeBounds => {
+/** `pageIndex` is null until the list is scrolled. One page then suffices, and arrives sooner. */
+export const getRangeBounds = (pageIndex: number | null, pageSize: number): RangeBounds => {
+    if (pageIndex === null) {
+        return { offset: 0, limit: pageSize };
+    }
     const offset = Math.max(pageIndex - 1, 0) * pageSize;
     return { offset, limit: (pageIndex + 2) * pageSize - offset };
 };
@@ -67,11 +75,11 @@ export const buildRangeQueryOptions = (
 export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWindow => {
     const { albumListReader, database } = useRuntime();
     const { executor } = database;
-    const [pageIndex, setPageIndex] = useState(0);
+    const [pageIndex, setPageIndex] = useState<number | null>(null);
     const [previous, setPrevious] = useState({ query, pageSize });
     if (previous.query !== query || previous.pageSize !== pageSize) {
         setPrevious({ query, pageSize });
-        setPageIndex(0);
+        setPageIndex(null);
     }
     const bounds = getRangeBounds(pageIndex, pageSize);
 
@@ -87,8 +95,8 @@ export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWi
     const { data: counts } = useAlbumQuery(
         ['listCounts', query.filter, query.searchText],
         async () => ({
-            ...(await countMatchingAlbums(executor, query)),
-            isSearch: query.searchText !== '',
+            ...(await albumListReader.countMatches(query)),
+            searchText: query.searchText,
         }),
         {
             enabled: !isLoading,
@@ -98,12 +106,12 @@ export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWi
 
     const itemCount = range ? getItemCount(range, counts) : 0;
     // After a bulk deletion the window can lie past the end of the list.
-    if (!isLoading && pageIndex > 0 && bounds.offset >= itemCount) {
+    if (!isLoading && bounds.offset > 0 && bounds.offset >= itemCount) {
         setPageIndex(Math.floor(itemCount / pageSize));
     }
 
     const setVisibleIndex = useCallback(
-        (index: number) => setPageIndex(Math.round(Math.max(index, 0) / pageSize)),
+        (index: number) => setPageIndex(index > 0 ? Math.round(index / pageSize) : null),
         [pageSize],
     );
     const findLetterIndex = useCallback(
@@ -117,7 +125,7 @@ export const useAlbumWindow = (query: AlbumListQuery, pageSize: number): AlbumWi
         isLoading,
         error: rangeResult.error,
         itemCount,
-        searchCounts: range?.query.searchText && counts?.isSearch ? counts : undefined,
+        searchCounts: range?.query.searchText && counts?.searchText ? counts : undefined,
         setVisibleIndex,
         findLetterIndex,
         retry: () => rangeResult.refetch(),

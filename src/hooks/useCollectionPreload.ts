@@ -24,7 +24,7 @@ export const useCollectionPreload = (): { isSettled: boolean } => {
         sortDirection,
     };
     const { isPending } = useQuery({
-        ...buildRangeQueryOptions(albumListReader, query, getRangeBounds(0, pageSize)),
+        ...buildRangeQueryOptions(albumListReader, query, getRangeBounds(null, pageSize)),
         subscribed: !isSettled,
     });
     if (!isPending && !isSettled) {

@@ -1,22 +1,20 @@
-import { and, asc, type Column, desc, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
 
-import { ALBUM_LISTS, type AlbumCounts, type AlbumList } from '../../types/album';
-import type { AlbumFilter } from '../../types/albumFilter';
+import type { AlbumCounts, AlbumList } from '../../types/album';
 import type {
     AlbumCriteria,
     AlbumListItem,
     AlbumListQuery,
-    AlbumSort,
     RangeBounds,
 } from '../../types/albumList';
-import { getSearchTerms } from '../../utils/albumSearch';
-import { getNameKey, normalizeText } from '../../utils/text';
-import { isAnyOf } from '../database/bulkStatements';
 import type { SqlExecutor } from '../database/database';
 import { albumListings as listings } from '../database/schema/albumListings';
 import { albums } from '../database/schema/albums';
+import { buildCondition, buildResultOrder, ROW_ID } from './albumListClauses';
+import { selectRangeRowIds } from './albumListRange';
 
-const ROW_ID = sql`${listings}.rowid`;
+/** Looking up more rows than this by id is no faster than scanning 10,000. */
+export const MAX_CANDIDATE_COUNT = 2_000;
 
 const HAS_CONFLICT_COPY = sql`EXISTS (
     SELECT 1 FROM ${albums} AS copies
@@ -31,86 +29,14 @@ const SEARCH_DETAIL_COLUMNS = {
     tracks: albums.tracks,
 };
 
-const containsText = (column: Column, text: string): SQL => sql`instr(${column}, ${text}) > 0`;
-
-const buildFilterCondition = ({
-    format,
-    artist,
-    genre,
-    label,
-    decade,
-    addedBetween,
-}: AlbumFilter): SQL | undefined =>
-    and(
-        format && eq(listings.format, format),
-        artist === undefined ? undefined : eq(listings.artistKey, getNameKey(artist)),
-        genre === undefined ? undefined : eq(listings.genreKey, normalizeText(genre)),
-        label === undefined ? undefined : eq(listings.labelKey, normalizeText(label)),
-        decade === undefined
-            ? undefined
-            : and(gte(listings.releaseYear, decade), lt(listings.releaseYear, decade + 10)),
-        addedBetween &&
-            and(gte(listings.addedAt, addedBetween.start), lt(listings.addedAt, addedBetween.end)),
-    );
-
-const buildCondition = ({ filter, searchText }: AlbumCriteria): SQL | undefined => {
-    const terms = getSearchTerms(searchText);
-    // A search reads every row. The unary plus makes SQLite scan the table sequentially, which is
-    // faster than visiting the same rows through an index on `list`.
-    const listColumn = terms.length > 0 ? sql`+${listings.list}` : sql`${listings.list}`;
-    return and(
-        inArray(listColumn, filter.list ? [filter.list] : [...ALBUM_LISTS]),
-        buildFilterCondition(filter),
-        ...terms.map((term) => containsText(listings.searchText, term)),
-    );
-};
-
-/** Builds the condition that every term starts a word of the artist or title. */
-const buildNameMatch = (searchText: string): SQL | undefined =>
-    and(...getSearchTerms(searchText).map((term) => containsText(listings.nameText, ` ${term}`)));
-
-const buildSortOrder = ({ sortKey, sortDirection }: AlbumSort): SQL[] => {
-    const { artistKey, titleKey, releaseYear, addedAt } = listings;
-    const applyDirection = sortDirection === 'ascending' ? asc : desc;
-    switch (sortKey) {
-        case 'artist':
-            return [
-                applyDirection(artistKey),
-                sql`${releaseYear} NULLS LAST`,
-                asc(titleKey),
-                ROW_ID,
-            ];
-        case 'title':
-            return [applyDirection(titleKey), asc(artistKey), ROW_ID];
-        case 'year':
-            return [sql`${applyDirection(releaseYear)} NULLS LAST`, asc(artistKey), ROW_ID];
-        case 'addedAt':
-            return [applyDirection(addedAt), applyDirection(ROW_ID)];
-    }
-};
-
-/**
- * Returns a range of the sorted albums. In a search, artist and title matches come first.
- * `candidateIds`, if given, limits the albums that are examined.
- */
+/** Returns a range of the sorted albums. `candidateRowIds` limits the rows that are examined. */
 export const readAlbumListItems = (
     executor: SqlExecutor,
     query: AlbumListQuery,
-    { offset, limit }: RangeBounds,
-    candidateIds?: string[],
-): Promise<AlbumListItem[]> => {
-    const nameMatch = buildNameMatch(query.searchText);
-    const order = [...(nameMatch ? [desc(nameMatch)] : []), ...buildSortOrder(query)];
-    // The range is selected before the join, so that skipped rows cost an index entry only.
-    const rowIds = executor
-        .select({ rowId: ROW_ID })
-        .from(listings)
-        .where(and(candidateIds && isAnyOf(listings.id, candidateIds), buildCondition(query)))
-        .orderBy(...order)
-        .limit(limit)
-        .offset(offset);
-
-    return executor
+    bounds: RangeBounds,
+    candidateRowIds?: number[],
+): Promise<AlbumListItem[]> =>
+    executor
         .select({
             id: albums.id,
             list: albums.list,
@@ -123,26 +49,37 @@ export const readAlbumListItems = (
             maxPrice: albums.maxPrice,
             currency: albums.currency,
             hasConflict: HAS_CONFLICT_COPY.mapWith(Boolean),
-            ...(nameMatch && { searchDetails: SEARCH_DETAIL_COLUMNS }),
+            ...(query.searchText !== '' && { searchDetails: SEARCH_DETAIL_COLUMNS }),
         })
         .from(listings)
         .innerJoin(albums, eq(albums.id, listings.id))
-        .where(inArray(ROW_ID, rowIds))
-        .orderBy(...order);
-};
+        // The range is selected before the join, so that skipped rows cost an index entry only.
+        .where(sql`${ROW_ID} IN (${selectRangeRowIds(query, bounds, candidateRowIds)})`)
+        .orderBy(...buildResultOrder(query));
 
-/** Counts the matches in each list, regardless of `criteria.filter.list`. */
-export const countMatchingAlbums = async (
+export interface MatchSummary {
+    counts: AlbumCounts;
+    /** Null if there are more than MAX_CANDIDATE_COUNT matches. */
+    rowIds: number[] | null;
+}
+
+/** Finds the matches in both lists, regardless of `criteria.filter.list`. */
+export const summarizeMatches = async (
     executor: SqlExecutor,
     { filter, searchText }: AlbumCriteria,
-): Promise<AlbumCounts> => {
-    const countList = (list: AlbumList): SQL<number> =>
+    candidateRowIds?: number[],
+): Promise<MatchSummary> => {
+    const countList = (list: AlbumList): SQL =>
         sql`count(*) FILTER (WHERE ${listings.list} = ${list})`;
-    const [counts = { collection: 0, wishlist: 0 }] = await executor
-        .select({ collection: countList('collection'), wishlist: countList('wishlist') })
-        .from(listings)
-        .where(buildCondition({ filter: { ...filter, list: undefined }, searchText }));
-    return counts;
+    const condition = buildCondition(
+        { filter: { ...filter, list: undefined }, searchText },
+        candidateRowIds,
+    );
+    const [collection, wishlist, rowIdsJson] = await executor.get<[number, number, string]>(sql`
+        SELECT ${countList('collection')}, ${countList('wishlist')},
+            iif(count(*) <= ${MAX_CANDIDATE_COUNT}, json_group_array(${ROW_ID}), 'null')
+        FROM ${listings} WHERE ${condition}`);
+    return { counts: { collection, wishlist }, rowIds: JSON.parse(rowIdsJson) };
 };
 
 export const readMatchingAlbumIds = async (

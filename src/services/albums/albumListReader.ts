@@ -1,3 +1,4 @@
+import type { AlbumCounts } from '../../types/album';
 import type {
     AlbumCriteria,
     AlbumListItem,
@@ -6,18 +7,20 @@ import type {
 } from '../../types/albumList';
 import { getSearchTerms } from '../../utils/albumSearch';
 import type { SqlExecutor } from '../database/database';
-import { readAlbumListItems } from './albumListQueries';
+import { readAlbumListItems, summarizeMatches } from './albumListQueries';
 
 export interface AlbumListReader {
     readItems(query: AlbumListQuery, bounds: RangeBounds): Promise<AlbumListItem[]>;
+    /** Counts the matches in each list, regardless of `criteria.filter.list`. */
+    countMatches(criteria: AlbumCriteria): Promise<AlbumCounts>;
     /** Must be called after each album write. */
     clearCache(): void;
 }
 
-/** The ids of all albums that match `criteria`. */
-interface CompleteResult {
+/** All rows that match `criteria`. */
+interface CachedMatches {
     criteria: AlbumCriteria;
-    albumIds: string[];
+    rowIds: number[];
 }
 
 /** Returns true if `criteria` is a search whose matches all match `previous` too. */
@@ -32,30 +35,43 @@ const isRefinement = (criteria: AlbumCriteria, previous: AlbumCriteria): boolean
     );
 };
 
-/** Caches the last complete result, so that a search that refines it needs no table scan. */
+/** Caches the matches that a count finds, so that a search that refines it needs no table scan. */
 export const createAlbumListReader = (executor: SqlExecutor): AlbumListReader => {
-    let cachedResult: CompleteResult | undefined;
+    /** Each entry refines the one before it. Earlier entries serve deletions from the text. */
+    let cache: CachedMatches[] = [];
     let cacheVersion = 0;
 
+    const listBroaderMatches = (criteria: AlbumCriteria): CachedMatches[] =>
+        cache.filter((entry) => isRefinement(criteria, entry.criteria));
+
+    const readFromCandidates = async <Result>(
+        criteria: AlbumCriteria,
+        readResult: (candidateRowIds?: number[]) => Promise<Result>,
+    ): Promise<Result> => {
+        const startVersion = cacheVersion;
+        const candidateRowIds = listBroaderMatches(criteria).at(-1)?.rowIds;
+        const result = await readResult(candidateRowIds);
+        // A concurrent write can add matches that `candidateRowIds` lacks.
+        return candidateRowIds && cacheVersion !== startVersion ? readResult() : result;
+    };
+
     return {
-        async readItems(query, bounds) {
+        readItems: (query, bounds) =>
+            readFromCandidates(query, (candidateRowIds) =>
+                readAlbumListItems(executor, query, bounds, candidateRowIds),
+            ),
+        async countMatches(criteria) {
             const startVersion = cacheVersion;
-            const candidateIds =
-                cachedResult && isRefinement(query, cachedResult.criteria)
-                    ? cachedResult.albumIds
-                    : undefined;
-            const items = await readAlbumListItems(executor, query, bounds, candidateIds);
-            if (cacheVersion !== startVersion) {
-                // A concurrent write can add matches that `candidateIds` lacks.
-                return candidateIds ? readAlbumListItems(executor, query, bounds) : items;
+            const { counts, rowIds } = await readFromCandidates(criteria, (candidateRowIds) =>
+                summarizeMatches(executor, criteria, candidateRowIds),
+            );
+            if (rowIds && cacheVersion === startVersion) {
+                cache = [...listBroaderMatches(criteria), { criteria, rowIds }];
             }
-            if (!candidateIds && bounds.offset === 0 && items.length < bounds.limit) {
-                cachedResult = { criteria: query, albumIds: items.map(({ id }) => id) };
-            }
-            return items;
+            return counts;
         },
         clearCache() {
-            cachedResult = undefined;
+            cache = [];
             cacheVersion += 1;
         },
     };

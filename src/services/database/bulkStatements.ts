@@ -7,7 +7,7 @@ import type { SqlExecutor } from './database';
 // and one string crosses the native boundary faster than thousands of values.
 
 /** Builds `column IN (...)` for any number of `values`. */
-export const isAnyOf = (column: SQLiteColumn, values: readonly string[]): SQL =>
+export const isAnyOf = (column: SQLiteColumn | SQL, values: readonly (string | number)[]): SQL =>
     sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 
 /** Inserts `rows`, replacing every column of the rows whose primary key exists. */

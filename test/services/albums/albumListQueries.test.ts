@@ -1,5 +1,5 @@
 import {
-    countMatchingAlbums,
+    summarizeMatches,
     findLetterOffset,
     readAlbumListItems,
     readMatchingAlbumIds,
@@ -203,10 +203,9 @@ describe('search', () => {
         const wish = { ...HOMOGENIC, list: 'wishlist' };
         const { executor } = await createCatalog([{}, HOMOGENIC, wish, wish]);
 
-        expect(await countMatchingAlbums(executor, buildQuery({ searchText: 'bjork' }))).toEqual({
-            collection: 1,
-            wishlist: 2,
-        });
+        const { counts } = await summarizeMatches(executor, buildQuery({ searchText: 'bjork' }));
+
+        expect(counts).toEqual({ collection: 1, wishlist: 2 });
     });
 });
 

@@ -1,4 +1,8 @@
-import { buildDraft } from '../../support/factories';
+import { randomUUID } from 'node:crypto';
+
+import { MAX_CANDIDATE_COUNT } from '../../../src/services/albums/albumListQueries';
+import { createAlbum } from '../../../src/utils/albumRevision';
+import { buildDraft, buildDrafts } from '../../support/factories';
 import { startRuntime } from '../../support/startRuntime';
 
 const createCatalog = async () => {
@@ -11,9 +15,10 @@ const createCatalog = async () => {
     const searchArtists = async (searchText, { filter = {}, offset = 0, limit = 10 } = {}) => {
         const query = { filter, searchText, sortKey: 'artist', sortDirection: 'ascending' };
         const items = await albumListReader.readItems(query, { offset, limit });
+        await albumListReader.countMatches(query);
         return items.map(({ artist }) => artist);
     };
-    return { albums, searchArtists };
+    return { albums, albumListReader, searchArtists };
 };
 
 describe('a search that follows another', () => {
@@ -59,5 +64,41 @@ describe('a search that follows another', () => {
         ]);
 
         expect(artists).toEqual(['Quasi']);
+    });
+
+    it('finds an album that was added while the previous search was counted', async () => {
+        const { albums, albumListReader, searchArtists } = await createCatalog();
+        await Promise.all([
+            albumListReader.countMatches({ filter: {}, searchText: 'qu' }),
+            albums.addAlbums([buildDraft({ artist: 'Quasi' })]),
+        ]);
+
+        expect(await searchArtists('qua')).toEqual(['Quasi']);
+    });
+
+    it('counts the matches in the other list', async () => {
+        const { albums, albumListReader, searchArtists } = await createCatalog();
+        await albums.addAlbums([buildDraft({ artist: 'Queen Latifah', list: 'wishlist' })]);
+        const filter = { list: 'collection' };
+        await searchArtists('qu', { filter });
+
+        const counts = await albumListReader.countMatches({ filter, searchText: 'queen' });
+
+        expect(counts).toEqual({ collection: 2, wishlist: 1 });
+    });
+
+    it('finds every match after a search with too many matches to cache', async () => {
+        const { albums, searchArtists } = await createCatalog();
+        const drafts = [
+            ...buildDrafts(MAX_CANDIDATE_COUNT, { artist: 'Quiet Riot' }),
+            buildDraft({ artist: 'Quasi' }),
+        ];
+        const context = { currentTime: 0, ownerId: null, createId: randomUUID };
+        await albums.runWrite((writer) =>
+            writer.storeAlbums(drafts.map((draft) => createAlbum(draft, context))),
+        );
+        await searchArtists('qu');
+
+        expect(await searchArtists('qua')).toEqual(['Quasi']);
     });
 });
