@@ -74,6 +74,25 @@ for (const layout of ['list', 'grid']) {
     });
 }
 
+test('a search from the end of the list starts at its first match', async ({ page }) => {
+    await openApp(page, ALBUMS);
+    await scrollToEnd(page);
+
+    await page.getByRole('searchbox').fill('20');
+
+    await expect(getAlbumCell(page, 'A20')).toBeInViewport({ ratio: 1 });
+});
+
+test('a search also replaces the rows below the screen', async ({ page }) => {
+    await openApp(page, ALBUMS);
+    await expect(getAlbumCell(page, 'A12')).toBeAttached();
+
+    await page.getByRole('searchbox').fill('20');
+
+    await expect(getAlbumCell(page, 'L20')).toBeAttached();
+    await expect(getAlbumCell(page, 'A12')).not.toBeAttached();
+});
+
 test('a sheet closes when it is dragged down', async ({ page }) => {
     await openApp(page, ALBUMS.slice(0, 3));
     await getButton(page, /^Sort/).click();

@@ -7,7 +7,7 @@ import { AlbumSleeve } from './AlbumSleeve';
 import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
 
-interface AlbumRowProps extends Omit<AppPressableProps, 'children' | 'style'> {
+interface AlbumRowProps extends Omit<AppPressableProps, 'children'> {
     album: CoverSource;
     format: AlbumFormat;
     /** The lines below the title. Empty ones are omitted. */
@@ -29,6 +29,7 @@ export const AlbumRow = ({
     trailing,
     action,
     coverSize = SIZES.rowCover,
+    style,
     ...pressableProps
 }: AlbumRowProps): ReactElement => {
     const content = (
@@ -53,7 +54,7 @@ export const AlbumRow = ({
             {trailing}
         </>
     );
-    const rowStyle = [styles.row, !!action && styles.expanded];
+    const rowStyle = [styles.row, !!action && styles.expanded, style];
     const row = pressableProps.onPress ? (
         <AppPressable {...pressableProps} style={rowStyle}>
             {content}

@@ -31,7 +31,7 @@ const SlideOut = ({ distance, children }: SlideOutProps): ReactElement => {
         translateX.set(withDelay(SLIDE_DELAY_MS, withSpring(0, SLIDE_SPRING_CONFIG)));
     }, [translateX]);
     const style = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
-    return <Animated.View style={style}>{children}</Animated.View>;
+    return <Animated.View style={[StyleSheet.absoluteFill, style]}>{children}</Animated.View>;
 };
 
 interface AlbumSleeveProps {
@@ -52,13 +52,13 @@ export const AlbumSleeve = ({
 }: AlbumSleeveProps): ReactElement => {
     const styles = useStyles();
     const discOffset = Math.round(size * (isHero ? HERO_DISC_OFFSET : ROW_DISC_OFFSET));
-    const disc = <Disc format={format} size={Math.round(size * DISC_DIAMETER)} />;
+    const disc = (
+        <Disc format={format} size={Math.round(size * DISC_DIAMETER)} style={styles.disc} />
+    );
     const cover = <AlbumCover album={album} size={size} />;
     return (
         <View style={{ width: size + discOffset }}>
-            <View style={styles.disc}>
-                {isHero ? <SlideOut distance={discOffset}>{disc}</SlideOut> : disc}
-            </View>
+            {isHero ? <SlideOut distance={discOffset}>{disc}</SlideOut> : disc}
             {isHero ? (
                 <View style={[styles.shadow, { width: size, borderRadius: getCoverRadius(size) }]}>
                     {cover}
@@ -72,7 +72,7 @@ export const AlbumSleeve = ({
 
 const useStyles = createThemedStyles((colors) =>
     StyleSheet.create({
-        disc: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+        disc: { position: 'absolute', top: `${50 * (1 - DISC_DIAMETER)}%`, right: 0 },
         shadow: { boxShadow: `0 10px 28px ${colors.shadow}` },
     }),
 );

@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageStyle } from 'react-native';
 import { memo, type ReactElement } from 'react';
 
 import type { AlbumFormat } from '../types/album';
@@ -19,15 +19,16 @@ const MAX_SMALL_SIZE = 64;
 interface DiscProps {
     format: AlbumFormat;
     size: number;
+    style?: ImageStyle;
 }
 
-export const Disc = memo(function Disc({ format, size }: DiscProps): ReactElement {
+export const Disc = memo(function Disc({ format, size, style }: DiscProps): ReactElement {
     return (
         <Image
             accessibilityLabel=""
             source={DISC_IMAGES[format][size <= MAX_SMALL_SIZE ? 'small' : 'large']}
-            cachePolicy="memory"
-            style={{ width: size, height: size }}
+            fadeDuration={0}
+            style={[{ width: size, height: size }, style]}
         />
     );
 });

@@ -1,9 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme';
+
+const GradientBackdrop = memo(function GradientBackdrop(): ReactElement {
+    const { colors } = useTheme();
+    return (
+        <LinearGradient colors={[colors.gradientTop, colors.background]} style={styles.gradient} />
+    );
+});
 
 interface ScreenProps {
     /** Replaces the gradient. It is drawn from edge to edge, behind the status bar. */
@@ -17,14 +24,7 @@ export const Screen = ({ backdrop, children }: ScreenProps): ReactElement => {
     const { top, left, right } = useSafeAreaInsets();
     return (
         <View style={[styles.expanded, { backgroundColor: colors.background }]}>
-            <View style={StyleSheet.absoluteFill}>
-                {backdrop ?? (
-                    <LinearGradient
-                        colors={[colors.gradientTop, colors.background]}
-                        style={styles.gradient}
-                    />
-                )}
-            </View>
+            <View style={StyleSheet.absoluteFill}>{backdrop ?? <GradientBackdrop />}</View>
             <View
                 style={[styles.expanded, { marginTop: top, marginLeft: left, marginRight: right }]}
             >

@@ -16,6 +16,7 @@ import { AppText } from './AppText';
 import { BottomBar } from './BottomBar';
 import { useBottomInset } from './insets';
 import { Overlay } from './Overlay';
+import { RenderBoundary } from './RenderBoundary';
 
 const EXIT_DURATION_MS = 180;
 const DISMISS_DISTANCE = 90;
@@ -30,7 +31,8 @@ export interface SheetProps {
     onClosed?: () => void;
     /**
      * Rendered through a portal, and only while the sheet is visible. Keep the state of text
-     * inputs inside the children: props that cross the portal arrive one render late.
+     * inputs inside the children: props that cross the portal arrive one render late. A closing
+     * sheet keeps the children that it last had while open.
      */
     children: ReactNode;
 }
@@ -92,29 +94,31 @@ const SheetPanel = ({
                     onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
                     style={[styles.slider, slideStyle]}
                 >
-                    <BottomBar style={styles.panel}>
-                        <GestureDetector gesture={panGesture}>
-                            <View style={styles.header}>
-                                <View style={styles.handle} />
-                                <AppText
-                                    role="heading"
-                                    variant="heading"
-                                    numberOfLines={2}
-                                    maxFontSizeMultiplier={1.4}
-                                >
-                                    {title}
-                                </AppText>
-                            </View>
-                        </GestureDetector>
-                        <ScrollView
-                            scrollsToTop={false}
-                            alwaysBounceVertical={false}
-                            keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={[styles.content, { paddingBottom }]}
-                        >
-                            {children}
-                        </ScrollView>
-                    </BottomBar>
+                    <RenderBoundary isFrozen={!isOpen}>
+                        <BottomBar style={styles.panel}>
+                            <GestureDetector gesture={panGesture}>
+                                <View style={styles.header}>
+                                    <View style={styles.handle} />
+                                    <AppText
+                                        role="heading"
+                                        variant="heading"
+                                        numberOfLines={2}
+                                        maxFontSizeMultiplier={1.4}
+                                    >
+                                        {title}
+                                    </AppText>
+                                </View>
+                            </GestureDetector>
+                            <ScrollView
+                                scrollsToTop={false}
+                                alwaysBounceVertical={false}
+                                keyboardShouldPersistTaps="handled"
+                                contentContainerStyle={[styles.content, { paddingBottom }]}
+                            >
+                                {children}
+                            </ScrollView>
+                        </BottomBar>
+                    </RenderBoundary>
                 </Animated.View>
             </KeyboardAvoidingView>
         </Overlay>

@@ -28,6 +28,7 @@ export * from './options';
 export * from './OptionSheet';
 export { OverlayProvider } from './OverlayProvider';
 export * from './ProgressBar';
+export * from './RenderBoundary';
 export * from './RowGroup';
 export * from './Screen';
 export * from './ScreenBody';

@@ -34,7 +34,7 @@ export const useAlbumSelection = (criteria: AlbumCriteria): AlbumSelection => {
     const haptics = useHaptics();
     const [selectedIds, setSelectedIds] = useState(EMPTY_SELECTION);
     const isActive = selectedIds.size > 0;
-    const albumCount = formatCount(selectedIds.size, 'album');
+    const formatAlbumCount = (): string => formatCount(selectedIds.size, 'album');
 
     const clearSelection = (): void => setSelectedIds(EMPTY_SELECTION);
 
@@ -84,12 +84,12 @@ export const useAlbumSelection = (criteria: AlbumCriteria): AlbumSelection => {
                 .then((albumIds) => setSelectedIds(new Set(albumIds)))
                 .catch(showError),
         moveSelected: (list) =>
-            updateField('list', list, `${albumCount} moved to ${LIST_LABELS[list]}`),
+            updateField('list', list, `${formatAlbumCount()} moved to ${LIST_LABELS[list]}`),
         setSelectedLocation: (location) =>
             updateField(
                 'storageLocation',
                 location,
-                `Location ${location ? 'set' : 'cleared'} for ${albumCount}`,
+                `Location ${location ? 'set' : 'cleared'} for ${formatAlbumCount()}`,
             ),
         async deleteSelected() {
             if (await deleteAlbums([...selectedIds])) {

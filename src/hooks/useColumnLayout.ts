@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,13 +21,15 @@ export interface ColumnLayout {
 export const useColumnLayout = (layout: ListPreferences['layout']): ColumnLayout => {
     const insets = useSafeAreaInsets();
     const listWidth = useWindowDimensions().width - insets.left - insets.right;
-    const { minColumnCount, minColumnWidth, gap, rowsPerPage } = LAYOUT_METRICS[layout];
-    const columnCount = Math.max(minColumnCount, Math.floor(listWidth / minColumnWidth));
-    return {
-        isGrid: layout === 'grid',
-        listWidth,
-        columnCount,
-        gap,
-        pageSize: columnCount * rowsPerPage,
-    };
+    return useMemo(() => {
+        const { minColumnCount, minColumnWidth, gap, rowsPerPage } = LAYOUT_METRICS[layout];
+        const columnCount = Math.max(minColumnCount, Math.floor(listWidth / minColumnWidth));
+        return {
+            isGrid: layout === 'grid',
+            listWidth,
+            columnCount,
+            gap,
+            pageSize: columnCount * rowsPerPage,
+        };
+    }, [layout, listWidth]);
 };

@@ -115,6 +115,20 @@ describe('overlays', () => {
         expect(screen.getByText('Content')).toHaveStyle({ color: COLORS.light.text });
     });
 
+    it('keeps the content of a Sheet while it closes', async () => {
+        jest.useFakeTimers();
+        const SortSheet = ({ isOpen, text }) => (
+            <Sheet isOpen={isOpen} title="Sort" onClose={jest.fn()}>
+                <AppText>{text}</AppText>
+            </Sheet>
+        );
+        await renderOverlay(<SortSheet isOpen text="A to Z" />);
+
+        await screen.rerender(<SortSheet isOpen={false} text="Oldest first" />);
+
+        expect(screen.getByText('A to Z', { includeHiddenElements: true })).toBeOnTheScreen();
+    });
+
     it('exposes only the top overlay to screen readers', async () => {
         await renderOverlay(
             <>

@@ -2,19 +2,18 @@ import type { ReactElement, ReactNode, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-    Button,
     Chip,
     HOME_HEADER_HEIGHT,
+    RenderBoundary,
     Screen,
     ScreenHeader,
     SkeletonRows,
-    StateView,
     useKeyboardHeight,
 } from '../../components';
 import { SPACING } from '../../theme';
-import { FORMAT_LABELS } from '../../utils/labels';
-import { AlbumToolbar } from './AlbumToolbar';
 import { LoadErrorView } from '../shared/LoadErrorView';
+import { AlbumToolbar } from './AlbumToolbar';
+import { NoMatchesView } from './NoMatchesView';
 import { SelectionBar } from './SelectionBar';
 import type { AlbumBrowserState } from './useAlbumBrowser';
 import { type AlbumListHandle, VirtualAlbumList } from './VirtualAlbumList';
@@ -48,11 +47,6 @@ export const AlbumBrowser = ({
     const keyboardHeight = useKeyboardHeight();
     const contentInset = selection.isActive ? SPACING.md : Math.max(bottomInset, keyboardHeight);
 
-    const clearCriteria = (): void => {
-        browser.setSearchText('');
-        browser.setFormat(undefined);
-    };
-
     const renderContent = (): ReactNode => {
         if (error) {
             return <LoadErrorView onRetry={albumWindow.retry} bottomInset={contentInset} />;
@@ -67,39 +61,36 @@ export const AlbumBrowser = ({
         if (isEmpty) {
             return emptyState;
         }
-        if (hasNoMatches) {
-            const {
-                searchText,
-                filter: { format },
-            } = range.query;
-            const subject = format ? `No ${FORMAT_LABELS[format]} albums` : 'No albums';
-            return (
-                <StateView
-                    icon="search"
-                    title="Nothing found"
-                    message={
-                        searchText
-                            ? `${subject} here match “${searchText}”.`
-                            : `${subject} here yet.`
-                    }
-                    bottomInset={contentInset}
-                >
-                    <Button variant="secondary" label="Show All Albums" onPress={clearCriteria} />
-                </StateView>
-            );
-        }
         return (
-            <VirtualAlbumList
-                listRef={listRef}
-                {...columnLayout}
-                range={range}
-                itemCount={itemCount}
-                setVisibleIndex={albumWindow.setVisibleIndex}
-                findLetterIndex={albumWindow.findLetterIndex}
-                selectedIds={selection.selectedIds}
-                toggleAlbum={selection.toggleAlbum}
-                bottomInset={contentInset}
-            />
+            <>
+                {/* The previous rows stay mounted, so that the next matches can reuse them. */}
+                <View
+                    aria-hidden={hasNoMatches}
+                    style={[styles.results, hasNoMatches && styles.hidden]}
+                >
+                    <RenderBoundary isFrozen={hasNoMatches}>
+                        <VirtualAlbumList
+                            listRef={listRef}
+                            columnLayout={columnLayout}
+                            range={range}
+                            itemCount={itemCount}
+                            setVisibleIndex={albumWindow.setVisibleIndex}
+                            findLetterIndex={albumWindow.findLetterIndex}
+                            selectedIds={selection.selectedIds}
+                            toggleAlbum={selection.toggleAlbum}
+                            bottomInset={contentInset}
+                        />
+                    </RenderBoundary>
+                </View>
+                {hasNoMatches && (
+                    <NoMatchesView
+                        criteria={range.query}
+                        setSearchText={browser.setSearchText}
+                        setFormat={browser.setFormat}
+                        bottomInset={contentInset}
+                    />
+                )}
+            </>
         );
     };
 
@@ -130,6 +121,7 @@ export const AlbumBrowser = ({
 const styles = StyleSheet.create({
     inset: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
     results: { flex: 1 },
+    hidden: { opacity: 0, pointerEvents: 'none' },
     // One height for both headers, so that a long press does not shift the list.
     header: { minHeight: HOME_HEADER_HEIGHT, justifyContent: 'center' },
 });

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AlbumRow, AppText } from '../../components';
 import { FORMAT_LABELS } from '../../utils/labels';
-import { type AlbumCellProps, areCellPropsEqual, getPressableProps } from './albumCell';
+import { type AlbumViewProps, areViewPropsEqual, getPressableProps } from './albumViewProps';
 import { Annotations } from './Annotations';
 import { SelectionMark } from './SelectionMark';
 
-export const AlbumListRow = memo(function AlbumListRow(props: AlbumCellProps): ReactElement {
-    const { item, annotations, isSelected } = props;
+export const AlbumListRow = memo(function AlbumListRow(props: AlbumViewProps): ReactElement {
+    const { item, annotations, frame, isSelected } = props;
     const trailing = (
         <>
             <View style={styles.details}>
@@ -31,11 +31,12 @@ export const AlbumListRow = memo(function AlbumListRow(props: AlbumCellProps): R
             format={item.format}
             lines={[item.artist]}
             trailing={trailing}
+            style={frame}
         >
             <Annotations annotations={annotations} />
         </AlbumRow>
     );
-}, areCellPropsEqual);
+}, areViewPropsEqual);
 
 const styles = StyleSheet.create({
     details: { alignItems: 'flex-end' },

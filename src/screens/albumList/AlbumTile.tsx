@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AlbumCover, AppPressable, AppText, getCoverRadius, Skeleton } from '../../components';
 import { SPACING } from '../../theme';
 import { FORMAT_LABELS, joinDetails } from '../../utils/labels';
-import { type AlbumCellProps, areCellPropsEqual, getPressableProps } from './albumCell';
+import { type AlbumViewProps, areViewPropsEqual, getPressableProps } from './albumViewProps';
 import { Annotations } from './Annotations';
 import { SelectionMark } from './SelectionMark';
 
-export const AlbumTile = memo(function AlbumTile(props: AlbumCellProps): ReactElement {
-    const { item, annotations, width, isSelected } = props;
+export const AlbumTile = memo(function AlbumTile(props: AlbumViewProps): ReactElement {
+    const { item, annotations, frame, isSelected } = props;
     return (
-        <AppPressable {...getPressableProps(props)} style={styles.tile}>
-            <AlbumCover album={item} size={width} />
+        <AppPressable {...getPressableProps(props)} style={[styles.tile, frame]}>
+            <AlbumCover album={item} size={frame.width} />
             {isSelected !== undefined && (
                 <SelectionMark isSelected={isSelected} style={styles.mark} />
             )}
@@ -28,9 +28,9 @@ export const AlbumTile = memo(function AlbumTile(props: AlbumCellProps): ReactEl
             <Annotations annotations={annotations} />
         </AppPressable>
     );
-}, areCellPropsEqual);
+}, areViewPropsEqual);
 
-export const SkeletonTile = ({ width }: Pick<AlbumCellProps, 'width'>): ReactElement => (
+export const SkeletonTile = ({ width }: { width: number }): ReactElement => (
     <View style={styles.tile}>
         <Skeleton height={width} radius={getCoverRadius(width)} />
         <View style={styles.skeletonLines}>

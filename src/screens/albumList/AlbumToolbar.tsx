@@ -8,6 +8,22 @@ import type { AlbumBrowserState } from './useAlbumBrowser';
 
 type AlbumToolbarProps = Omit<AlbumBrowserState, 'columnLayout' | 'albumWindow' | 'selection'>;
 
+const LayoutButton = memo(function LayoutButton({
+    preferences,
+    updatePreferences,
+}: Pick<AlbumToolbarProps, 'preferences' | 'updatePreferences'>): ReactElement {
+    const isGrid = preferences.layout === 'grid';
+    return (
+        <IconButton
+            variant="surface"
+            size={48}
+            icon={isGrid ? 'list' : 'grid-outline'}
+            label={isGrid ? 'Show as list' : 'Show as grid'}
+            onPress={() => updatePreferences({ layout: isGrid ? 'list' : 'grid' })}
+        />
+    );
+});
+
 export const AlbumToolbar = memo(function AlbumToolbar({
     filter,
     searchText,
@@ -17,7 +33,6 @@ export const AlbumToolbar = memo(function AlbumToolbar({
     preferences,
     updatePreferences,
 }: AlbumToolbarProps): ReactElement {
-    const isGrid = preferences.layout === 'grid';
     return (
         <View style={styles.toolbar}>
             <View style={styles.row}>
@@ -27,13 +42,7 @@ export const AlbumToolbar = memo(function AlbumToolbar({
                     onChangeText={setSearchText}
                     style={styles.searchField}
                 />
-                <IconButton
-                    variant="surface"
-                    size={48}
-                    icon={isGrid ? 'list' : 'grid-outline'}
-                    label={isGrid ? 'Show as list' : 'Show as grid'}
-                    onPress={() => updatePreferences({ layout: isGrid ? 'list' : 'grid' })}
-                />
+                <LayoutButton preferences={preferences} updatePreferences={updatePreferences} />
             </View>
             <View style={styles.chips}>
                 {!filter.format && <FormatFilter value={format} onChange={setFormat} />}

@@ -14,14 +14,13 @@ const BUBBLE_SIZE = 56;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface LettersProps {
-    letters: string[];
     /** Draws one in `stride` letters. */
     stride: number;
 }
 
-const Letters = memo(function Letters({ letters, stride }: LettersProps): ReactElement[] {
+const Letters = memo(function Letters({ stride }: LettersProps): ReactElement[] {
     const styles = useStyles();
-    return letters.map((letter, index) => (
+    return ASCENDING_LETTERS.map((letter, index) => (
         <View key={letter} style={styles.slot}>
             {index % stride === 0 && (
                 <AppText
@@ -39,6 +38,8 @@ const Letters = memo(function Letters({ letters, stride }: LettersProps): ReactE
 });
 
 interface AlphabetIndexProps {
+    /** A hidden index stays mounted, because mounting its letters would delay the rows. */
+    isVisible: boolean;
     isDescending: boolean;
     bottomInset: number;
     onSelect: (letter: string) => void;
@@ -46,6 +47,7 @@ interface AlphabetIndexProps {
 
 /** A vertical slider over the letters. Where they do not all fit, only some are drawn. */
 export const AlphabetIndex = ({
+    isVisible,
     isDescending,
     bottomInset,
     onSelect,
@@ -86,7 +88,7 @@ export const AlphabetIndex = ({
     };
 
     return (
-        <View style={[styles.container, { bottom: bottomInset }]}>
+        <View style={[styles.container, { bottom: bottomInset }, !isVisible && styles.hidden]}>
             <View
                 accessible
                 // iOS does not map role="slider" to its adjustable trait.
@@ -100,16 +102,17 @@ export const AlphabetIndex = ({
                 onAccessibilityAction={({ nativeEvent }) =>
                     selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
                 }
-                onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+                // A hidden view has no height.
+                onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
                 onStartShouldSetResponder={() => true}
                 onResponderTerminationRequest={() => false}
                 onResponderGrant={handleGrant}
                 onResponderMove={handleMove}
                 onResponderRelease={() => setIsDragging(false)}
                 onResponderTerminate={() => setIsDragging(false)}
-                style={styles.track}
+                style={[styles.track, isDescending && styles.reversed]}
             >
-                {areLettersShown && <Letters letters={letters} stride={stride} />}
+                {areLettersShown && <Letters stride={stride} />}
                 {isDragging && (
                     <View
                         style={[
@@ -136,12 +139,14 @@ const useStyles = createThemedStyles((colors) =>
             justifyContent: 'center',
             pointerEvents: 'box-none',
         },
+        hidden: { display: 'none' },
         track: {
             flex: 1,
             width: ALPHABET_INDEX_WIDTH,
             maxHeight: MAX_HEIGHT,
             pointerEvents: 'box-only',
         },
+        reversed: { flexDirection: 'column-reverse' },
         slot: { flex: 1, alignItems: 'center', justifyContent: 'center', marginLeft: SPACING.xs },
         letter: { position: 'absolute', height: TYPOGRAPHY.micro.lineHeight, fontSize: 10 },
         bubble: {

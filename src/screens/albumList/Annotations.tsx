@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '../../components';
 import { SPACING } from '../../theme';
-import type { Annotation } from './albumCell';
+import type { Annotation } from './albumViewProps';
 
 interface AnnotationsProps {
     annotations: Annotation[];

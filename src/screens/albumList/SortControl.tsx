@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { Chip, OptionSheet, SegmentedControl } from '../../components';
 import type { AlbumSort } from '../../types/albumList';
@@ -23,10 +23,10 @@ interface SortControlProps {
     onChange: (sort: AlbumSort) => void;
 }
 
-export const SortControl = ({
+export const SortControl = memo(function SortControl({
     sort: { sortKey, sortDirection },
     onChange,
-}: SortControlProps): ReactElement => {
+}: SortControlProps): ReactElement {
     const [isOpen, setIsOpen] = useState(false);
     const labels = SORT_LABELS[sortKey];
 
@@ -64,4 +64,4 @@ export const SortControl = ({
             </OptionSheet>
         </>
     );
-};
+});

@@ -1,19 +1,27 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, type ReactElement, type RefObject, useCallback, useEffect, useMemo } from 'react';
+import {
+    memo,
+    type ReactElement,
+    type RefObject,
+    useCallback,
+    useDeferredValue,
+    useEffect,
+    useMemo,
+    useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { SkeletonRow } from '../../components';
+import { RenderBoundary } from '../../components';
 import type { AlbumSelection } from '../../hooks/useAlbumSelection';
 import type { AlbumRange, AlbumWindow } from '../../hooks/useAlbumWindow';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { ColumnLayout } from '../../hooks/useColumnLayout';
 import { SPACING } from '../../theme';
 import type { AlbumListItem } from '../../types/albumList';
-import { getAnnotations } from './albumCell';
-import { AlbumListRow } from './AlbumListRow';
-import { AlbumTile, SkeletonTile } from './AlbumTile';
+import { AlbumCell } from './AlbumCell';
 import { ALPHABET_INDEX_WIDTH, AlphabetIndex } from './AlphabetIndex';
+import { createCellLayout } from './cellLayout';
 
 const MIN_INDEXED_ITEM_COUNT = 10;
 const DRAW_DISTANCE = 160;
@@ -35,8 +43,8 @@ const buildCellItems = ({ offset, items }: AlbumRange, itemCount: number): CellI
 interface VirtualAlbumListProps
     extends
         Pick<AlbumWindow, 'itemCount' | 'setVisibleIndex' | 'findLetterIndex'>,
-        Pick<AlbumSelection, 'selectedIds' | 'toggleAlbum'>,
-        ColumnLayout {
+        Pick<AlbumSelection, 'selectedIds' | 'toggleAlbum'> {
+    columnLayout: ColumnLayout;
     listRef: RefObject<AlbumListHandle | null>;
     range: AlbumRange;
     bottomInset: number;
@@ -51,25 +59,31 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
     findLetterIndex,
     selectedIds,
     toggleAlbum,
-    isGrid,
-    listWidth,
-    columnCount,
-    gap,
+    columnLayout,
     bottomInset,
 }: VirtualAlbumListProps): ReactElement {
     const navigation = useNavigation();
     const isFocused = useIsFocused();
     const { showError } = useFeedback();
-    const { filter, searchText, sortKey, sortDirection } = range.query;
+    const { isGrid, columnCount } = columnLayout;
+    const { query } = range;
+    const { filter, searchText, sortKey, sortDirection } = query;
 
     const hasAlphabetIndex =
         (sortKey === 'artist' || sortKey === 'title') &&
         !searchText &&
         itemCount >= MIN_INDEXED_ITEM_COUNT;
-    const paddingLeft = SPACING.screen - gap / 2;
-    const paddingRight = (hasAlphabetIndex ? ALPHABET_INDEX_WIDTH : SPACING.screen) - gap / 2;
-    const cellWidth = (listWidth - paddingLeft - paddingRight) / columnCount - gap;
+    const rightMargin = hasAlphabetIndex ? ALPHABET_INDEX_WIDTH : SPACING.screen;
+    const { listPadding, getFrame, countVisibleCells } = useMemo(
+        () => createCellLayout(columnLayout, rightMargin),
+        [columnLayout, rightMargin],
+    );
     const cellItems = useMemo(() => buildCellItems(range, itemCount), [range, itemCount]);
+
+    // A new query updates the visible cells first. Those below the screen follow in a second render.
+    const isQueryNew = useDeferredValue(query) !== query;
+    const [listHeight, setListHeight] = useState(Infinity);
+    const updatedCellCount = isQueryNew ? countVisibleCells(listHeight) : Infinity;
 
     useEffect(() => {
         listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -81,40 +95,36 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
     );
 
     const renderItem = useCallback<ListRenderItem<CellItem>>(
-        ({ item }) => {
-            const Cell = isGrid ? AlbumTile : AlbumListRow;
-            const Placeholder = isGrid ? SkeletonTile : SkeletonRow;
-            return (
-                <View style={{ paddingHorizontal: gap / 2 }}>
-                    {item ? (
-                        <Cell
-                            item={item}
-                            width={cellWidth}
-                            annotations={getAnnotations(item, searchText, !filter.list)}
-                            isSelected={selectedIds.size > 0 ? selectedIds.has(item.id) : undefined}
-                            onOpen={openAlbum}
-                            onToggle={toggleAlbum}
-                        />
-                    ) : (
-                        <Placeholder width={cellWidth} />
-                    )}
-                </View>
-            );
-        },
-        [searchText, filter.list, isGrid, gap, cellWidth, selectedIds, openAlbum, toggleAlbum],
+        ({ item, index }) => (
+            <RenderBoundary isFrozen={index >= updatedCellCount}>
+                <AlbumCell
+                    item={item}
+                    criteria={query}
+                    isGrid={isGrid}
+                    selectedIds={selectedIds}
+                    frame={getFrame(index)}
+                    onOpen={openAlbum}
+                    onToggle={toggleAlbum}
+                />
+            </RenderBoundary>
+        ),
+        [updatedCellCount, query, isGrid, selectedIds, getFrame, openAlbum, toggleAlbum],
     );
 
     const reportVisibleIndex = (): void =>
         setVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0);
 
     const scrollToLetter = async (letter: string): Promise<void> => {
-        const index = Math.min(await findLetterIndex(range.query, letter), itemCount - 1);
+        const index = Math.min(await findLetterIndex(query, letter), itemCount - 1);
         setVisibleIndex(index);
         await listRef.current?.scrollToIndex({ index, animated: false });
     };
 
     return (
-        <View style={styles.container}>
+        <View
+            onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+            style={styles.container}
+        >
             <FlashList
                 // Cell heights that were measured in one layout do not apply to another.
                 key={`${isGrid}-${columnCount}`}
@@ -123,7 +133,7 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
                 data={cellItems}
                 renderItem={renderItem}
                 numColumns={columnCount}
-                drawDistance={DRAW_DISTANCE}
+                drawDistance={isQueryNew ? 0 : DRAW_DISTANCE}
                 overrideProps={INITIAL_DRAW_PROPS}
                 // iOS ignores the status bar tap when several scroll views accept it.
                 scrollsToTop={isFocused}
@@ -133,15 +143,17 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
                 showsVerticalScrollIndicator={!hasAlphabetIndex}
                 onLoad={reportVisibleIndex}
                 onScroll={reportVisibleIndex}
-                contentContainerStyle={{ paddingLeft, paddingRight, paddingBottom: bottomInset }}
+                contentContainerStyle={{
+                    paddingHorizontal: listPadding,
+                    paddingBottom: bottomInset,
+                }}
             />
-            {hasAlphabetIndex && (
-                <AlphabetIndex
-                    isDescending={sortDirection === 'descending'}
-                    bottomInset={bottomInset}
-                    onSelect={(letter) => scrollToLetter(letter).catch(showError)}
-                />
-            )}
+            <AlphabetIndex
+                isVisible={hasAlphabetIndex}
+                isDescending={sortDirection === 'descending'}
+                bottomInset={bottomInset}
+                onSelect={(letter) => scrollToLetter(letter).catch(showError)}
+            />
         </View>
     );
 });

@@ -5,11 +5,12 @@ import type { AlbumListItem } from '../../types/albumList';
 import { findSearchMatch, type SearchMatch } from '../../utils/albumSearch';
 import { FORMAT_LABELS, LIST_LABELS } from '../../utils/labels';
 import { formatPrice } from '../../utils/price';
+import type { CellFrame } from './cellLayout';
 
 /** The props of a list row and of a grid tile. */
-export interface AlbumCellProps {
+export interface AlbumViewProps {
     item: AlbumListItem;
-    width: number;
+    frame: CellFrame;
     annotations: Annotation[];
     /** Undefined outside selection mode. */
     isSelected: boolean | undefined;
@@ -34,7 +35,7 @@ const MATCH_ICONS: Record<SearchMatch['field'], IconName> = {
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Select' }];
 
 /** Compares by value, since each keystroke and each page read creates new items. */
-export const areCellPropsEqual = (previous: AlbumCellProps, next: AlbumCellProps): boolean =>
+export const areViewPropsEqual = (previous: AlbumViewProps, next: AlbumViewProps): boolean =>
     previous.item.id === next.item.id && replaceEqualDeep(previous, next) === previous;
 
 /** `marksWishes` is true where both lists are shown together. */
@@ -67,7 +68,7 @@ export const getPressableProps = ({
     isSelected,
     onOpen,
     onToggle,
-}: AlbumCellProps): Omit<AppPressableProps, 'children' | 'style'> => {
+}: AlbumViewProps): Omit<AppPressableProps, 'children' | 'style'> => {
     const { id, title, artist, format, releaseYear } = item;
     const isSelecting = isSelected !== undefined;
     const labelParts = [
