@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -10,26 +9,19 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Row,
-    Select,
-    SQLColumnExpression,
     Text,
     and_,
     any_,
     bindparam,
-    cast,
-    false,
     func,
-    not_,
-    null,
-    or_,
     select,
 )
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from gatefold.auth.models import Account
 from gatefold.share.list_query import ListQuery
+from gatefold.share.matches import find_matches
 from gatefold.sync.models import IS_LISTED, Album
-from gatefold.text import normalize_text
 from gatefold.web.pagination import Pagination
 
 AlbumRow = Row[*tuple[Any, ...]]
@@ -53,18 +45,6 @@ LIST_COLUMNS = (
 )
 PUBLIC_COLUMNS = (*LIST_COLUMNS, Album.list, Album.genre, Album.tracks)
 
-TIE_BREAKERS = (Album.artist_sort_key, Album.release_year, Album.title_sort_key, Album.id)
-# YEAR_KEY_BASE plus or minus a year has five digits, so its text order equals its numeric order.
-YEAR_KEY_BASE = 20_000
-# PostgreSQL sorts faster when the first key has few ties, so a year's key includes the artist.
-# The key of an album without a year is null, which sorts last.
-SORT_KEYS: dict[str, SQLColumnExpression[str]] = {
-    "artist": Album.artist_sort_key,
-    "title": Album.title_sort_key,
-    "newest": cast(YEAR_KEY_BASE - Album.release_year, Text).concat(Album.artist_sort_key),
-    "oldest": cast(YEAR_KEY_BASE + Album.release_year, Text).concat(Album.artist_sort_key),
-}
-
 # Statements are built once, because building one costs as much as executing a short query.
 _HAS_OWNER = Album.owner_id == bindparam("owner_id")
 _COUNT_WISHLIST = select(func.count()).where(_HAS_OWNER, IS_LISTED, Album.list == "wishlist")
@@ -87,7 +67,7 @@ def get_album_page(session: Session, owner: Account, query: ListQuery) -> AlbumP
     album_counts = _count_albums(session, owner)
     page_size = PRINT_PAGE_SIZE if query.view == "print" else PAGE_SIZE
     pagination = Pagination(album_counts[query.list], page_size, query.page)
-    matches = _find_matches(session, owner.id, query, pagination)
+    matches = find_matches(session, owner.id, query, pagination)
     if not matches and pagination.number > 1:
         return get_album_page(session, owner, query.model_copy(update={"page": 1}))
     if query.is_filtered:
@@ -124,43 +104,6 @@ def _count_albums(session: Session, owner: Account) -> dict[str, int]:
     return {"collection": max(0, owner.album_count - wishlist_count), "wishlist": wishlist_count}
 
 
-def _find_matches(
-    session: Session, owner_id: UUID, query: ListQuery, pagination: Pagination
-) -> Sequence[AlbumRow]:
-    words = sorted(set(normalize_text(query.q).split()), key=len, reverse=True)
-    statement = _select_match_ids(query.format, query.sort, len(words), query.is_filtered)
-    parameters = {
-        "owner_id": owner_id,
-        "list": query.list,
-        "offset": pagination.offset,
-        "limit": pagination.page_size,
-        **{f"word_{index}": word for index, word in enumerate(words)},
-    }
-    return session.connection().execute(statement, parameters).all()
-
-
-@lru_cache
-def _select_match_ids(
-    album_format: str, sort: str, word_count: int, is_filtered: bool
-) -> Select[*tuple[Any, ...]]:
-    """Select ids without content, so that the sort of a large list fits in memory."""
-    statement = select(Album.id).where(_HAS_OWNER, IS_LISTED, Album.list == bindparam("list"))
-    if album_format != "all":
-        statement = statement.where(Album.format == album_format)
-    is_track_match: ColumnElement[bool] = false()
-    if word_count:
-        is_match = _match_words(word_count, Album.search_text, Album.track_search_text)
-        is_track_match = not_(_match_words(word_count, Album.search_text))
-        statement = statement.where(is_match).order_by(is_track_match)
-    match_count = func.count().over() if is_filtered else null()
-    return (
-        statement.order_by(SORT_KEYS[sort], *TIE_BREAKERS)
-        .add_columns(is_track_match.label("is_track_match"), match_count.label("match_count"))
-        .offset(bindparam("offset"))
-        .limit(bindparam("limit"))
-    )
-
-
 def _load_albums(session: Session, owner_id: UUID, album_ids: list[str]) -> list[AlbumRow]:
     positions = {album_id: position for position, album_id in enumerate(album_ids)}
     parameters = {"owner_id": owner_id, "album_ids": album_ids}
@@ -170,11 +113,3 @@ def _load_albums(session: Session, owner_id: UUID, album_ids: list[str]) -> list
 
 def _match_owner(owner_id: UUID) -> ColumnElement[bool]:
     return and_(Album.owner_id == owner_id, IS_LISTED)
-
-
-def _match_words(word_count: int, *columns: InstrumentedAttribute[str]) -> ColumnElement[bool]:
-    """Return the condition that each parameter `word_<index>` occurs in one of `columns`."""
-    words = [bindparam(f"word_{index}", type_=Text) for index in range(word_count)]
-    # strpos skips ahead by the length of the word, which LIKE does not.
-    conditions = [or_(*(func.strpos(column, word) > 0 for column in columns)) for word in words]
-    return and_(*conditions)

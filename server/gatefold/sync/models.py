@@ -14,6 +14,12 @@ BytewiseText = Text(collation="C")
 RevisionIds = list[str]
 TrackDocuments = list[dict[str, Any]]
 
+_IS_LISTED_SQL = "NOT deleted AND original_album_id IS NULL"
+# An index entry holds 2,704 bytes, of which the sort keys take up to 600.
+FITS_SEARCH_INDEX_SQL = (
+    "octet_length(id) + octet_length(search_text) + octet_length(track_search_text) <= 2000"
+)
+
 
 class Album(Base):
     """An album, a conflict copy of one, or the record of a deletion."""
@@ -38,7 +44,30 @@ class Album(Base):
             "title_sort_key",
             "id",
             postgresql_include=["format"],
-            postgresql_where=text("NOT deleted AND original_album_id IS NULL"),
+            postgresql_where=text(_IS_LISTED_SQL),
+        ),
+        # The viewer searches this index, which is a quarter of the table's size and keeps an
+        # owner's albums together. Only the albums that do not fit are read from the table.
+        Index(
+            "ix_albums_search",
+            "owner_id",
+            "list",
+            postgresql_include=[
+                "format",
+                "release_year",
+                "search_text",
+                "track_search_text",
+                "artist_sort_key",
+                "title_sort_key",
+                "id",
+            ],
+            postgresql_where=text(f"{_IS_LISTED_SQL} AND {FITS_SEARCH_INDEX_SQL}"),
+        ),
+        Index(
+            "ix_albums_search_overflow",
+            "owner_id",
+            "list",
+            postgresql_where=text(f"{_IS_LISTED_SQL} AND NOT {FITS_SEARCH_INDEX_SQL}"),
         ),
     )
 

@@ -1,4 +1,5 @@
 import re
+from random import Random
 
 import pytest
 
@@ -81,6 +82,23 @@ def test_albums_that_match_through_a_track_come_last(add_album, open_shared_page
     add_album(artist="B", title="Blue")
 
     assert get_titles(open_shared_page(q="blue")) == ["Blue", "Other"]
+
+
+def test_search_sorts_a_box_set_among_smaller_albums(add_album, open_shared_page):
+    tracks = [build_track(title=f"Cantata {number}") for number in range(1, 1001)]
+    for title, track_count in (("C", 1), ("B", 1000), ("A", 1)):
+        add_album(title=title, tracks=tracks[-track_count:])
+
+    assert get_titles(open_shared_page(q="cantata 1000")) == ["A", "B", "C"]
+
+
+def test_search_finds_each_album_around_the_index_size_limit_once(client, open_shared_page):
+    # The longest sort keys, and ideographs in random order, which PostgreSQL cannot compress.
+    text = "".join(map(chr, Random(1).sample(range(0x20000, 0x2A000), 480)))
+    fields = {"artist": text[:75], "title": text[75:150], "format": "vinyl", "releaseYear": 1970}
+    client.push_albums([build_album(id=text[150:] + "x" * size, **fields) for size in range(100)])
+
+    assert "100 albums matching" in open_shared_page(q="1970").text
 
 
 @pytest.mark.parametrize("search", ["%", "_", "\\", "absent\x00word"])
