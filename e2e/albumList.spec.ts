@@ -83,6 +83,16 @@ test('a search from the end of the list starts at its first match', async ({ pag
     await expect(getAlbumCell(page, 'A20')).toBeInViewport({ ratio: 1 });
 });
 
+test('Show All Albums returns to the top of a list that was scrolled', async ({ page }) => {
+    await openApp(page, ALBUMS);
+    await scrollToEnd(page);
+    await page.getByRole('radio', { name: 'Vinyl' }).click();
+
+    await getButton(page, 'Show All Albums').click();
+
+    await expect(getAlbumCell(page, 'A1')).toBeInViewport({ ratio: 1 });
+});
+
 test('a search also replaces the rows below the screen', async ({ page }) => {
     await openApp(page, ALBUMS);
     await expect(getAlbumCell(page, 'A12')).toBeAttached();

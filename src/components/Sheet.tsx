@@ -29,10 +29,11 @@ export interface SheetProps {
     onClose: () => void;
     /** Called when the exit animation has ended. */
     onClosed?: () => void;
+    /** Keeps the content as it is during the exit animation, for a choice that is slow to render. */
+    freezesOnClose?: boolean;
     /**
      * Rendered through a portal, and only while the sheet is visible. Keep the state of text
-     * inputs inside the children: props that cross the portal arrive one render late. A closing
-     * sheet keeps the children that it last had while open.
+     * inputs inside the children: props that cross the portal arrive one render late.
      */
     children: ReactNode;
 }
@@ -42,6 +43,7 @@ const SheetPanel = ({
     title,
     onClose,
     onClosed,
+    freezesOnClose,
     children,
 }: Required<SheetProps>): ReactElement => {
     const styles = useStyles();
@@ -94,7 +96,7 @@ const SheetPanel = ({
                     onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
                     style={[styles.slider, slideStyle]}
                 >
-                    <RenderBoundary isFrozen={!isOpen}>
+                    <RenderBoundary isFrozen={freezesOnClose && !isOpen}>
                         <BottomBar style={styles.panel}>
                             <GestureDetector gesture={panGesture}>
                                 <View style={styles.header}>
@@ -125,7 +127,11 @@ const SheetPanel = ({
     );
 };
 
-export const Sheet = ({ onClosed, ...panelProps }: SheetProps): ReactElement | null => {
+export const Sheet = ({
+    onClosed,
+    freezesOnClose = false,
+    ...panelProps
+}: SheetProps): ReactElement | null => {
     const [isMounted, setIsMounted] = useState(panelProps.isOpen);
     if (panelProps.isOpen && !isMounted) {
         setIsMounted(true);
@@ -134,7 +140,9 @@ export const Sheet = ({ onClosed, ...panelProps }: SheetProps): ReactElement | n
         setIsMounted(false);
         onClosed?.();
     };
-    return isMounted ? <SheetPanel {...panelProps} onClosed={handleClosed} /> : null;
+    return isMounted ? (
+        <SheetPanel {...panelProps} onClosed={handleClosed} freezesOnClose={freezesOnClose} />
+    ) : null;
 };
 
 const useStyles = createThemedStyles((colors) =>

@@ -47,7 +47,7 @@ const getItemCount = (
     return isLast ? endIndex : Math.max(matchCount, endIndex);
 };
 
-/** `pageIndex` is null until the list is scrolled. One page then suffices, and arrives sooner. */
+/** `pageIndex` is null while the first row is visible. One page then suffices. */
 export const getRangeBounds = (pageIndex: number | null, pageSize: number): RangeBounds => {
     if (pageIndex === null) {
         return { offset: 0, limit: pageSize };

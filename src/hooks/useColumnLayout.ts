@@ -2,11 +2,14 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SIZES } from '../theme';
 import type { ListPreferences } from '../types/settings';
 
+const MIN_PAGE_HEIGHT = 18 * SIZES.row;
+
 const LAYOUT_METRICS = {
-    list: { minColumnCount: 1, minColumnWidth: 360, gap: 32, rowsPerPage: 18 },
-    grid: { minColumnCount: 2, minColumnWidth: 180, gap: 16, rowsPerPage: 8 },
+    list: { minColumnCount: 1, minColumnWidth: 360, gap: 32, minRowHeight: SIZES.row },
+    grid: { minColumnCount: 2, minColumnWidth: 180, gap: 16, minRowHeight: 180 },
 };
 
 export interface ColumnLayout {
@@ -20,16 +23,17 @@ export interface ColumnLayout {
 
 export const useColumnLayout = (layout: ListPreferences['layout']): ColumnLayout => {
     const insets = useSafeAreaInsets();
-    const listWidth = useWindowDimensions().width - insets.left - insets.right;
+    const { width, height } = useWindowDimensions();
+    const listWidth = width - insets.left - insets.right;
     return useMemo(() => {
-        const { minColumnCount, minColumnWidth, gap, rowsPerPage } = LAYOUT_METRICS[layout];
+        const { minColumnCount, minColumnWidth, gap, minRowHeight } = LAYOUT_METRICS[layout];
         const columnCount = Math.max(minColumnCount, Math.floor(listWidth / minColumnWidth));
         return {
             isGrid: layout === 'grid',
             listWidth,
             columnCount,
             gap,
-            pageSize: columnCount * rowsPerPage,
+            pageSize: columnCount * Math.ceil(Math.max(height, MIN_PAGE_HEIGHT) / minRowHeight),
         };
-    }, [layout, listWidth]);
+    }, [layout, listWidth, height]);
 };

@@ -115,10 +115,10 @@ describe('overlays', () => {
         expect(screen.getByText('Content')).toHaveStyle({ color: COLORS.light.text });
     });
 
-    it('keeps the content of a Sheet while it closes', async () => {
+    it('keeps the content of a closing Sheet that has freezesOnClose', async () => {
         jest.useFakeTimers();
         const SortSheet = ({ isOpen, text }) => (
-            <Sheet isOpen={isOpen} title="Sort" onClose={jest.fn()}>
+            <Sheet isOpen={isOpen} title="Sort" freezesOnClose onClose={jest.fn()}>
                 <AppText>{text}</AppText>
             </Sheet>
         );

@@ -15,7 +15,7 @@ RevisionIds = list[str]
 TrackDocuments = list[dict[str, Any]]
 
 _IS_LISTED_SQL = "NOT deleted AND original_album_id IS NULL"
-# An index entry holds 2,704 bytes, of which the sort keys take up to 600.
+# An index entry holds 2,704 bytes, of which two keys of MAX_SORT_KEY_LENGTH take up to 600.
 FITS_SEARCH_INDEX_SQL = (
     "octet_length(id) + octet_length(search_text) + octet_length(track_search_text) <= 2000"
 )

@@ -7,6 +7,7 @@ from gatefold.text import normalize_text
 
 DETAIL_FIELDS = ("label", "release_year", "genre", "country", "edition")
 # At 4 bytes a character, two keys and the longest album id fit in an index entry of 2,704 bytes.
+# The limit in FITS_SEARCH_INDEX_SQL also depends on this length.
 MAX_SORT_KEY_LENGTH = 75
 
 

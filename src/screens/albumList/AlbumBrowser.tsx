@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, RefObject } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -47,6 +47,11 @@ export const AlbumBrowser = ({
     const keyboardHeight = useKeyboardHeight();
     const contentInset = selection.isActive ? SPACING.md : Math.max(bottomInset, keyboardHeight);
 
+    const query = range?.query;
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [listRef, query?.filter.format, query?.searchText, query?.sortKey, query?.sortDirection]);
+
     const renderContent = (): ReactNode => {
         if (error) {
             return <LoadErrorView onRetry={albumWindow.retry} bottomInset={contentInset} />;
@@ -65,6 +70,7 @@ export const AlbumBrowser = ({
             <>
                 {/* The previous rows stay mounted, so that the next matches can reuse them. */}
                 <View
+                    collapsable={false}
                     aria-hidden={hasNoMatches}
                     style={[styles.results, hasNoMatches && styles.hidden]}
                 >

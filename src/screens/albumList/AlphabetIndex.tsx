@@ -88,7 +88,11 @@ export const AlphabetIndex = ({
     };
 
     return (
-        <View style={[styles.container, { bottom: bottomInset }, !isVisible && styles.hidden]}>
+        <View
+            collapsable={false}
+            aria-hidden={!isVisible}
+            style={[styles.container, { bottom: bottomInset }]}
+        >
             <View
                 accessible
                 // iOS does not map role="slider" to its adjustable trait.
@@ -102,15 +106,14 @@ export const AlphabetIndex = ({
                 onAccessibilityAction={({ nativeEvent }) =>
                     selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
                 }
-                // A hidden view has no height.
-                onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+                onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
                 onStartShouldSetResponder={() => true}
                 onResponderTerminationRequest={() => false}
                 onResponderGrant={handleGrant}
                 onResponderMove={handleMove}
                 onResponderRelease={() => setIsDragging(false)}
                 onResponderTerminate={() => setIsDragging(false)}
-                style={[styles.track, isDescending && styles.reversed]}
+                style={[styles.track, isDescending && styles.reversed, !isVisible && styles.hidden]}
             >
                 {areLettersShown && <Letters stride={stride} />}
                 {isDragging && (
@@ -139,7 +142,7 @@ const useStyles = createThemedStyles((colors) =>
             justifyContent: 'center',
             pointerEvents: 'box-none',
         },
-        hidden: { display: 'none' },
+        hidden: { opacity: 0, pointerEvents: 'none' },
         track: {
             flex: 1,
             width: ALPHABET_INDEX_WIDTH,

@@ -50,6 +50,7 @@ export const SortControl = memo(function SortControl({
             <OptionSheet
                 isOpen={isOpen}
                 title="Sort By"
+                freezesOnClose
                 options={SORT_OPTIONS}
                 value={sortKey}
                 onChange={changeSortKey}

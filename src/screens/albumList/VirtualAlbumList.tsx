@@ -6,7 +6,6 @@ import {
     type RefObject,
     useCallback,
     useDeferredValue,
-    useEffect,
     useMemo,
     useState,
 } from 'react';
@@ -67,7 +66,7 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
     const { showError } = useFeedback();
     const { isGrid, columnCount } = columnLayout;
     const { query } = range;
-    const { filter, searchText, sortKey, sortDirection } = query;
+    const { searchText, sortKey, sortDirection } = query;
 
     const hasAlphabetIndex =
         (sortKey === 'artist' || sortKey === 'title') &&
@@ -84,10 +83,6 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
     const isQueryNew = useDeferredValue(query) !== query;
     const [listHeight, setListHeight] = useState(Infinity);
     const updatedCellCount = isQueryNew ? countVisibleCells(listHeight) : Infinity;
-
-    useEffect(() => {
-        listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }, [listRef, filter.format, searchText, sortKey, sortDirection]);
 
     const openAlbum = useCallback(
         (albumId: string) => navigation.navigate('AlbumDetail', { albumId }),

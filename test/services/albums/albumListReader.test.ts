@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_CANDIDATE_COUNT } from '../../../src/services/albums/albumListQueries';
+import { writeAlbums } from '../../../src/services/albums/albumRows';
 import { createAlbum } from '../../../src/utils/albumRevision';
 import { buildDraft, buildDrafts } from '../../support/factories';
 import { startRuntime } from '../../support/startRuntime';
 
 const createCatalog = async () => {
-    const { albums, albumListReader } = await startRuntime();
+    const { albums, albumListReader, database } = await startRuntime();
     await albums.addAlbums([
         buildDraft({ artist: 'Queen', format: 'cd' }),
         buildDraft({ artist: 'Queensrÿche', format: 'vinyl' }),
@@ -18,7 +19,13 @@ const createCatalog = async () => {
         await albumListReader.countMatches(query);
         return items.map(({ artist }) => artist);
     };
-    return { albums, albumListReader, searchArtists };
+    const context = { currentTime: 0, ownerId: null, createId: randomUUID };
+    const writeWithoutEvent = (drafts) =>
+        writeAlbums(
+            database.executor,
+            drafts.map((draft) => createAlbum(draft, context)),
+        );
+    return { albums, albumListReader, searchArtists, writeWithoutEvent };
 };
 
 describe('a search that follows another', () => {
@@ -66,12 +73,20 @@ describe('a search that follows another', () => {
         expect(artists).toEqual(['Quasi']);
     });
 
-    it('finds an album that was added while the previous search was counted', async () => {
-        const { albums, albumListReader, searchArtists } = await createCatalog();
-        await Promise.all([
-            albumListReader.countMatches({ filter: {}, searchText: 'qu' }),
-            albums.addAlbums([buildDraft({ artist: 'Quasi' })]),
-        ]);
+    it('examines only the previous matches', async () => {
+        const { searchArtists, writeWithoutEvent } = await createCatalog();
+        await searchArtists('qu');
+        await writeWithoutEvent([buildDraft({ artist: 'Quasi' })]);
+
+        expect(await searchArtists('qua')).toEqual([]);
+    });
+
+    it('ignores a count that was in progress when the cache was cleared', async () => {
+        const { albumListReader, searchArtists, writeWithoutEvent } = await createCatalog();
+        const count = albumListReader.countMatches({ filter: {}, searchText: 'qu' });
+        albumListReader.clearCache();
+        await count;
+        await writeWithoutEvent([buildDraft({ artist: 'Quasi' })]);
 
         expect(await searchArtists('qua')).toEqual(['Quasi']);
     });
@@ -88,15 +103,12 @@ describe('a search that follows another', () => {
     });
 
     it('finds every match after a search with too many matches to cache', async () => {
-        const { albums, searchArtists } = await createCatalog();
+        const { searchArtists, writeWithoutEvent } = await createCatalog();
         const drafts = [
             ...buildDrafts(MAX_CANDIDATE_COUNT, { artist: 'Quiet Riot' }),
             buildDraft({ artist: 'Quasi' }),
         ];
-        const context = { currentTime: 0, ownerId: null, createId: randomUUID };
-        await albums.runWrite((writer) =>
-            writer.storeAlbums(drafts.map((draft) => createAlbum(draft, context))),
-        );
+        await writeWithoutEvent(drafts);
         await searchArtists('qu');
 
         expect(await searchArtists('qua')).toEqual(['Quasi']);
