@@ -1,8 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { buildDrafts } from '../test/support/factories';
+import { buildDraft, buildDrafts } from '../test/support/factories';
 import { createAccount, signIn } from './support/account';
+import { BARCODES, typeBarcode } from './support/addFlow';
 import { getButton, getField, getText, openApp, restartApp } from './support/app';
+import { denyCameraAccess } from './support/camera';
 import { BUY_LABEL, completePurchase, openUnlock, setBillingOutcome } from './support/unlock';
 
 const addAlbumManually = async (page: Page) => {
@@ -24,6 +26,18 @@ test('acceptance 4: Add opens Unlock at 100 albums and creates no album', async 
     await getButton(page, 'Close').click();
     await expect(getText(page, /100 \/ 100/)).toBeVisible();
     await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('at 100 albums, a barcode can be checked after closing Unlock', async ({ page }) => {
+    await denyCameraAccess(page);
+    await openApp(page, [...buildDrafts(99), buildDraft({ barcode: BARCODES.okComputer })]);
+    await getButton(page, 'Add Album').click();
+    await getButton(page, 'Close').click();
+
+    await getButton(page, 'Scan').click();
+    await typeBarcode(page, BARCODES.okComputer);
+
+    await expect(getText(page, /^In your Collection/)).toBeVisible();
 });
 
 test('acceptance 5: the purchase removes the limit and the add continues', async ({ page }) => {

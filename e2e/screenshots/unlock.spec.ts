@@ -50,6 +50,13 @@ test('unlock purchase', async ({ page }) => {
     await saveState(page, 'unlocked', 'Gatefold is unlocked');
 });
 
+test('unlock declined at the limit', async ({ page }) => {
+    await openApp(page, buildDrafts(100));
+    await getButton(page, 'Add Album').click();
+    await getButton(page, 'Close').click();
+    await saveState(page, 'declined', /^You can still check/);
+});
+
 test('unlock store states', async ({ page }) => {
     await openApp(page);
     await openUnlock(page);

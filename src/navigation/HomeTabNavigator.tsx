@@ -3,10 +3,12 @@ import {
     type BottomTabNavigationOptions,
     createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { Icon } from '../components';
 import { useEnsureAlbumSlot } from '../hooks/useAlbumLimit';
+import { useFeedback } from '../hooks/useFeedback';
 import { useSettingsStore } from '../hooks/useSettingsStore';
 import { AddAlbumSheet } from '../screens/add/AddAlbumSheet';
 import { AlbumListScreen } from '../screens/albumList/AlbumListScreen';
@@ -32,9 +34,17 @@ const createTabOptions = (
 
 const HomeTabBar = (props: BottomTabBarProps): ReactElement => {
     const [isAddOpen, setIsAddOpen] = useState(false);
-    const ensureAlbumSlot = useEnsureAlbumSlot();
+    const navigation = useNavigation();
+    const { showToast } = useFeedback();
     const defaultList = useSettingsStore((settings) => settings.defaultList);
     const isWishListFocused = props.state.routes[props.state.index]?.name === 'WishList';
+    const list = isWishListFocused ? 'wishlist' : defaultList;
+    const ensureAlbumSlot = useEnsureAlbumSlot(() =>
+        showToast({
+            message: 'You can still check if you own an album.',
+            action: { label: 'Scan', onPress: () => navigation.navigate('Scanner', { list }) },
+        }),
+    );
     return (
         <>
             <FloatingTabBar
@@ -43,7 +53,7 @@ const HomeTabBar = (props: BottomTabBarProps): ReactElement => {
             />
             <AddAlbumSheet
                 isOpen={isAddOpen}
-                initialList={isWishListFocused ? 'wishlist' : defaultList}
+                initialList={list}
                 onClose={() => setIsAddOpen(false)}
             />
         </>
