@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { RenderBoundary } from '../../components';
+import { RenderBoundary, useKeyboardHeight } from '../../components';
 import type { AlbumSelection } from '../../hooks/useAlbumSelection';
 import type { AlbumRange, AlbumWindow } from '../../hooks/useAlbumWindow';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -79,10 +79,11 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
     );
     const cellItems = useMemo(() => buildCellItems(range, itemCount), [range, itemCount]);
 
-    // A new query updates the visible cells first. Those below the screen follow in a second render.
+    // A new query updates the visible cells first. The others follow in a second render.
     const isQueryNew = useDeferredValue(query) !== query;
     const [listHeight, setListHeight] = useState(Infinity);
-    const updatedCellCount = isQueryNew ? countVisibleCells(listHeight) : Infinity;
+    const visibleHeight = listHeight - useKeyboardHeight();
+    const updatedCellCount = isQueryNew ? countVisibleCells(visibleHeight) : Infinity;
 
     const openAlbum = useCallback(
         (albumId: string) => navigation.navigate('AlbumDetail', { albumId }),

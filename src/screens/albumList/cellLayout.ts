@@ -11,7 +11,7 @@ interface CellLayout {
     listPadding: number;
     getFrame(index: number): CellFrame;
     /** Returns an upper bound for the number of cells that a list shows when scrolled to the top. */
-    countVisibleCells(listHeight: number): number;
+    countVisibleCells(visibleHeight: number): number;
 }
 
 /**
@@ -32,6 +32,6 @@ export const createCellLayout = (
             width,
             marginLeft: gap / 2 + (index % columnCount) * (width + gap - columnWidth),
         }),
-        countVisibleCells: (listHeight) => columnCount * Math.ceil(listHeight / minHeight),
+        countVisibleCells: (visibleHeight) => columnCount * Math.ceil(visibleHeight / minHeight),
     };
 };
