@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { RenderBoundary, useKeyboardHeight } from '../../components';
+import { RenderBoundary } from '../../components';
 import type { AlbumSelection } from '../../hooks/useAlbumSelection';
 import type { AlbumRange, AlbumWindow } from '../../hooks/useAlbumWindow';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -46,6 +46,7 @@ interface VirtualAlbumListProps
     columnLayout: ColumnLayout;
     listRef: RefObject<AlbumListHandle | null>;
     range: AlbumRange;
+    /** The height that the tab bar or the keyboard covers. */
     bottomInset: number;
 }
 
@@ -77,12 +78,18 @@ export const VirtualAlbumList = memo(function VirtualAlbumList({
         () => createCellLayout(columnLayout, rightMargin),
         [columnLayout, rightMargin],
     );
-    const cellItems = useMemo(() => buildCellItems(range, itemCount), [range, itemCount]);
+    // FlashList lays out every added index, so the list grows past its loaded rows in a later render.
+    const deferredItemCount = useDeferredValue(itemCount);
+    const cellCount = Math.min(
+        itemCount,
+        Math.max(deferredItemCount, range.offset + range.items.length),
+    );
+    const cellItems = useMemo(() => buildCellItems(range, cellCount), [range, cellCount]);
 
     // A new query updates the visible cells first. The others follow in a second render.
     const isQueryNew = useDeferredValue(query) !== query;
     const [listHeight, setListHeight] = useState(Infinity);
-    const visibleHeight = listHeight - useKeyboardHeight();
+    const visibleHeight = listHeight - bottomInset;
     const updatedCellCount = isQueryNew ? countVisibleCells(visibleHeight) : Infinity;
 
     const openAlbum = useCallback(
