@@ -37,7 +37,7 @@ test('at 100 albums, a barcode can be checked after closing Unlock', async ({ pa
     await getButton(page, 'Scan').click();
     await typeBarcode(page, BARCODES.okComputer);
 
-    await expect(getText(page, /^In your Collection/)).toBeVisible();
+    await expect(getText(page, /^Already in your Collection/)).toBeVisible();
 });
 
 test('acceptance 5: the purchase removes the limit and the add continues', async ({ page }) => {

@@ -15,13 +15,19 @@ import { useEnterProgress } from './useEnterProgress';
 const SHORT_TIMEOUT_MS = 3_000;
 const LONG_TIMEOUT_MS = 7_000;
 
+const TONE_ICONS = {
+    success: { name: 'checkmark-circle', color: 'success' },
+    info: { name: 'information-circle', color: 'accent' },
+    error: { name: 'alert-circle', color: 'danger' },
+} as const;
+
 interface ToastProps {
     toast: (ToastRequest & { id: number }) | null;
     onDismiss: () => void;
 }
 
 const ToastPanel = ({ toast, onDismiss }: ToastProps & { toast: ToastRequest }): ReactElement => {
-    const { message, tone, action } = toast;
+    const { message, tone = 'success', action } = toast;
     const isError = tone === 'error';
     const timeoutMs = action || isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const styles = useStyles();
@@ -48,10 +54,7 @@ const ToastPanel = ({ toast, onDismiss }: ToastProps & { toast: ToastRequest }):
             >
                 <View role={isError ? 'alert' : 'status'} style={styles.panel}>
                     <View style={styles.content}>
-                        <Icon
-                            name={isError ? 'alert-circle' : 'checkmark-circle'}
-                            color={isError ? 'danger' : 'success'}
-                        />
+                        <Icon {...TONE_ICONS[tone]} />
                         <AppText variant="bodyStrong" style={styles.message}>
                             {message}
                         </AppText>

@@ -42,6 +42,7 @@ const HomeTabBar = (props: BottomTabBarProps): ReactElement => {
     const ensureAlbumSlot = useEnsureAlbumSlot(() =>
         showToast({
             message: 'You can still check if you own an album.',
+            tone: 'info',
             action: { label: 'Scan', onPress: () => navigation.navigate('Scanner', { list }) },
         }),
     );

@@ -1,6 +1,6 @@
 export interface ToastRequest {
     message: string;
-    tone?: 'success' | 'error';
+    tone?: 'success' | 'info' | 'error';
     action?: { label: string; onPress: () => void };
 }
 
