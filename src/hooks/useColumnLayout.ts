@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES } from '../theme';
 import type { ListPreferences } from '../types/settings';
 
-const MIN_PAGE_HEIGHT = 18 * SIZES.row;
+/** Keeps enough rows loaded ahead of a fast scroll in a short window. */
+const MIN_PAGE_HEIGHT = 1_296;
 
 const LAYOUT_METRICS = {
-    list: { minColumnCount: 1, minColumnWidth: 360, gap: 32, minRowHeight: SIZES.row },
+    list: { minColumnCount: 1, minColumnWidth: 360, gap: 32, minRowHeight: 72 },
     grid: { minColumnCount: 2, minColumnWidth: 180, gap: 16, minRowHeight: 180 },
 };
 
