@@ -1,6 +1,7 @@
 import type { Album } from '../types/album';
 import type { ConfirmationRequest } from '../types/feedback';
 import type { Addition } from '../types/scanQueue';
+import { getDuplicateKey } from './duplicateKey';
 import { formatCount, LIST_LABELS } from './labels';
 import { findDuplicate, findMovableWish, isCopyOfRelease } from './ownership';
 import {
@@ -9,7 +10,6 @@ import {
     DUPLICATE_TITLES,
     LISTED_TITLES,
 } from './ownershipLabels';
-import { getNameKey } from './text';
 
 /** An addition and the stored album that the user must decide about. */
 export interface AdditionMatch {
@@ -30,22 +30,20 @@ export interface AdditionPlan {
 
 const MAX_LISTED_TITLE_COUNT = 5;
 
-const getDuplicateKey = ({ draft }: Addition): string =>
-    JSON.stringify([draft.list, draft.format, getNameKey(draft.artist), getNameKey(draft.title)]);
-
 /** `matchLists[index]` holds the stored albums that match `additions[index]`. */
 export const planAdditions = (additions: Addition[], matchLists: Album[][]): AdditionPlan => {
     const plan: AdditionPlan = { duplicates: [], wishes: [] };
     const assignedWishIds = new Set<string>();
-    const duplicateKeys = additions.map(getDuplicateKey);
+    const earlierKeys = new Set<string>();
     additions.forEach((addition, index) => {
         const matches = (matchLists[index] ?? []).filter(({ id }) => !assignedWishIds.has(id));
         const duplicate = findDuplicate(addition.draft, matches);
         const wish = findMovableWish(addition.draft, matches);
-        const repeatsEarlierAddition = duplicateKeys.indexOf(getDuplicateKey(addition)) < index;
-        if (duplicate || repeatsEarlierAddition) {
+        const key = getDuplicateKey(addition.draft);
+        if (duplicate || earlierKeys.has(key)) {
             plan.duplicates.push({ addition, album: duplicate ?? null });
         }
+        earlierKeys.add(key);
         if (wish) {
             plan.wishes.push({ addition, album: wish });
             assignedWishIds.add(wish.id);

@@ -1,11 +1,11 @@
 import type { AlbumFields } from '../../types/album';
+import { getDuplicateKey } from '../duplicateKey';
 import {
     getPressingKeys,
     hasCompatibleYear,
     hasSharedCatalogKey,
     type PressingKeys,
 } from '../pressingIdentifiers';
-import { getNameKey } from '../text';
 
 interface Entry<Fields extends AlbumFields = AlbumFields> {
     album: Fields;
@@ -45,9 +45,7 @@ const COPY_FIELDS = [
 const createEntry = <Fields extends AlbumFields>(album: Fields): Entry<Fields> => ({
     album,
     pressing: getPressingKeys(album),
-    nameKey: [album.list, album.format, getNameKey(album.artist), getNameKey(album.title)].join(
-        '\0',
-    ),
+    nameKey: getDuplicateKey(album),
 });
 
 const createKeyGetter =
