@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { SkeletonRow } from '../../components';
@@ -24,6 +24,10 @@ export const AlbumCell = ({
     onOpen,
     onToggle,
 }: AlbumCellProps): ReactElement => {
+    const annotations = useMemo(
+        () => (item ? getAnnotations(item, criteria.searchText, !criteria.filter.list) : []),
+        [item, criteria],
+    );
     if (!item) {
         return (
             <View style={frame}>
@@ -36,7 +40,7 @@ export const AlbumCell = ({
         <AlbumView
             item={item}
             frame={frame}
-            annotations={getAnnotations(item, criteria.searchText, !criteria.filter.list)}
+            annotations={annotations}
             isSelected={selectedIds.size > 0 ? selectedIds.has(item.id) : undefined}
             onOpen={onOpen}
             onToggle={onToggle}
