@@ -5,17 +5,7 @@ from dataclasses import dataclass, replace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Row,
-    Text,
-    and_,
-    any_,
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import ARRAY, Row, Text, any_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from gatefold.auth.models import Account
@@ -86,16 +76,16 @@ def find_album(
     if "\x00" in album_id:
         return None
     statement = select(Album.__table__) if include_personal_fields else select(*PUBLIC_COLUMNS)
-    result = session.execute(statement.where(_match_owner(owner_id), Album.id == album_id))
-    return result.one_or_none()
+    statement = statement.where(_HAS_OWNER, IS_LISTED, Album.id == album_id)
+    return session.execute(statement, {"owner_id": owner_id}).one_or_none()
 
 
 def is_cover_listed(session: Session, owner_id: UUID, cover_key: str) -> bool:
     """Return whether `cover_key` is the current cover of an album in one of the owner's lists."""
     if "\x00" in cover_key:
         return False
-    statement = select(Album.id).where(_match_owner(owner_id), Album.custom_cover_key == cover_key)
-    return session.scalar(statement.limit(1)) is not None
+    statement = select(Album.id).where(_HAS_OWNER, IS_LISTED, Album.custom_cover_key == cover_key)
+    return session.scalar(statement.limit(1), {"owner_id": owner_id}) is not None
 
 
 def _count_albums(session: Session, owner: Account) -> dict[str, int]:
@@ -109,7 +99,3 @@ def _load_albums(session: Session, owner_id: UUID, album_ids: list[str]) -> list
     parameters = {"owner_id": owner_id, "album_ids": album_ids}
     albums = session.connection().execute(_SELECT_BY_IDS, parameters).all()
     return sorted(albums, key=lambda album: positions[album.id])
-
-
-def _match_owner(owner_id: UUID) -> ColumnElement[bool]:
-    return and_(Album.owner_id == owner_id, IS_LISTED)
