@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { MAX_CANDIDATE_COUNT } from '../../../src/services/albums/albumListQueries';
-import { writeAlbums } from '../../../src/services/albums/albumRows';
-import { createAlbum } from '../../../src/utils/albumRevision';
 import { buildDraft, buildDrafts } from '../../support/factories';
 import { startRuntime } from '../../support/startRuntime';
+import { insertAlbums } from '../../support/sync/insertAlbums';
 
 const createCatalog = async () => {
-    const { albums, albumListReader, database } = await startRuntime();
+    const runtime = await startRuntime();
+    const { albums, albumListReader } = runtime;
     await albums.addAlbums([
         buildDraft({ artist: 'Queen', format: 'cd' }),
         buildDraft({ artist: 'Queensrÿche', format: 'vinyl' }),
@@ -19,12 +17,7 @@ const createCatalog = async () => {
         await albumListReader.countMatches(query);
         return items.map(({ artist }) => artist);
     };
-    const context = { currentTime: 0, ownerId: null, createId: randomUUID };
-    const writeWithoutEvent = (drafts) =>
-        writeAlbums(
-            database.executor,
-            drafts.map((draft) => createAlbum(draft, context)),
-        );
+    const writeWithoutEvent = (drafts) => insertAlbums(runtime, drafts);
     return { albums, albumListReader, searchArtists, writeWithoutEvent };
 };
 
